@@ -1,0 +1,1 @@
+"""One module per upstream format: request, parse, validate. No database access."""

@@ -1,0 +1,1 @@
+"""Database state and data set ages."""

@@ -1,0 +1,1 @@
+"""Daily series storage, shared by prices, exchange rates and yields."""

@@ -1,0 +1,1 @@
+"""The real interest rate."""
