@@ -13,7 +13,7 @@ def read_values(
 ) -> dict[date, float]:
     """Return the values from `first_day` on, in ascending date order."""
     statement = (
-        select(DailyValue.day, DailyValue.value)
+        select(col(DailyValue.day), col(DailyValue.value))
         .where(DailyValue.series == series, DailyValue.day >= first_day)
         .order_by(col(DailyValue.day))
     )
@@ -37,7 +37,9 @@ def store_feed_values(session: Session, series: str, values: Mapping[date, float
     """Insert or update `values`, except those inside an imported span."""
     lock_series(session, series)
     spans = session.exec(
-        select(ImportedSpan.first_day, ImportedSpan.last_day).where(ImportedSpan.series == series)
+        select(col(ImportedSpan.first_day), col(ImportedSpan.last_day)).where(
+            ImportedSpan.series == series
+        )
     ).all()
     feed_values = {
         day: value

@@ -3,7 +3,7 @@ from datetime import date, datetime, timedelta
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, select
 
 from troyline.clock import convert_time_to_epoch_ms, get_now
 from troyline.history.queries import read_values
@@ -58,7 +58,7 @@ def read_intraday_candles(
 ) -> list[Candle]:
     """Return the last bar of each `interval` in the latest stored trading sessions."""
     trading_dates = (
-        select(IntradayBar.trading_date)
+        select(col(IntradayBar.trading_date))
         .where(IntradayBar.symbol == symbol)
         .distinct()
         .order_by(col(IntradayBar.trading_date).desc())
@@ -106,14 +106,6 @@ def store_intraday_prices(
             ),
             params=rows,
         )
-
-
-def delete_intraday_bars(session: Session, symbol: str, before: datetime) -> None:
-    session.exec(
-        delete(IntradayBar).where(
-            col(IntradayBar.symbol) == symbol, col(IntradayBar.started_at) < before
-        )
-    )
 
 
 def floor_time(time: datetime, interval: timedelta) -> datetime:

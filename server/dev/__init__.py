@@ -1,0 +1,1 @@
+"""Development entry points and sample feeds. The release does not use this package."""
