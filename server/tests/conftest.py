@@ -6,6 +6,7 @@ from sqlalchemy import text
 from sqlmodel import SQLModel
 
 from dev.prepare_database import drop_database, prepare_database
+from tests.feed_bodies import NOW
 from tests.upstream import Upstream
 from troyline.database import create_database_engine
 from troyline.feeds.client import FeedClient
@@ -50,3 +51,10 @@ def upstream():
 @pytest.fixture
 def feed_client(upstream):
     return FeedClient("Troyline/test", transport=upstream.transport)
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stops the wall clock at NOW; `clock.move_to` changes it."""
+    time_machine.move_to(NOW.timestamp(), tick=False)
+    return time_machine
