@@ -62,7 +62,7 @@ def generate_daily_values(name: str, last_year: int) -> DailyValues:
         for day, index in zip(days, step_indexes, strict=True):
             value = first_value + (last_value - first_value) * index / step_count + noise[index]
             # Reflecting at the record keeps the historical peaks the highest points.
-            values[day] = record - abs(record - value)
+            values[day] = record - abs(record - value) if name in {"XAU", "BTC"} else value
     return values if is_yield else {day: math.exp(value) for day, value in values.items()}
 
 

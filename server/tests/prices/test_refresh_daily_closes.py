@@ -1,0 +1,189 @@
+import logging
+from contextlib import suppress
+from datetime import date
+
+import httpx
+import pytest
+from sqlmodel import Session
+
+from tests.feed_bodies import (
+    build_cnbc_bars,
+    build_gold_council_year,
+    build_yahoo_chart,
+    parse_new_york_time,
+)
+from tests.support import read_series
+from troyline.errors import FeedError
+from troyline.history.queries import store_imported_values
+from troyline.prices.refresh_candles import backfill_gold_archive, refresh_daily_closes
+
+GOLD_BARS = "/XAU=/1D/"
+YAHOO_GLD = "chart/GLD?"
+YAHOO_GLD_FULL = "chart/GLD?period1=0&"
+CNBC_GLD = "/GLD/1D/"
+GLD_HISTORY = {"2020-01-02": 140, "2020-01-03": 142, "2020-01-06": 144, "2027-01-11": 200}
+
+
+@pytest.fixture
+def refresh(engine, feeds, upstream):
+    upstream.add_route(GOLD_BARS, build_cnbc_bars({"2027-01-12": 2000}))
+    return lambda: refresh_daily_closes(engine, feeds)
+
+
+@pytest.fixture
+def stored_gld(refresh, upstream):
+    upstream.add_route(YAHOO_GLD, build_yahoo_chart(GLD_HISTORY))
+    refresh()
+
+
+def import_values(engine, series, values):
+    with Session(engine) as session, session.begin():
+        store_imported_values(session, series, values)
+
+
+def test_backfill_logs_its_progress(refresh, caplog):
+    caplog.set_level(logging.INFO, "troyline")
+
+    refresh()
+
+    assert "Backfilled XAU from cnbc-bars: 1 closes since 2027-01-12" in caplog.messages
+
+
+def test_later_run_fetches_only_recent_closes(refresh, upstream):
+    refresh()
+    refresh()
+
+    start_dates = [url.partition(GOLD_BARS)[2][:8] for url in upstream.list_urls(GOLD_BARS)]
+    assert start_dates == ["20100101", "20270102"]
+
+
+def test_unfinished_session_is_not_stored(engine, refresh, upstream):
+    upstream.add_route(GOLD_BARS, build_cnbc_bars({"2027-01-12": 2000, "2027-01-13": 2010}))
+
+    refresh()
+
+    assert read_series(engine, "XAU") == {"2027-01-12": 2000}
+
+
+def test_session_is_stored_after_it_closes(engine, refresh, upstream, clock):
+    clock.move_to(parse_new_york_time("2027-01-13 17:20").timestamp())
+    upstream.add_route(GOLD_BARS, build_cnbc_bars({"2027-01-13": 2010}))
+
+    refresh()
+
+    assert read_series(engine, "XAU") == {"2027-01-13": 2010}
+
+
+def test_weekend_placeholder_bars_are_dropped(engine, refresh, upstream):
+    closes = {"2027-01-08": 2000, "2027-01-09": 2000, "2027-01-10": 2000}
+    upstream.add_route(GOLD_BARS, build_cnbc_bars(closes))
+
+    refresh()
+
+    assert read_series(engine, "XAU") == {"2027-01-08": 2000}
+
+
+def test_bitcoin_keeps_its_weekend_bars(engine, refresh, upstream):
+    upstream.add_route("/BTC.CM=/1D/", build_cnbc_bars({"2027-01-09": 50_000}))
+
+    refresh()
+
+    assert read_series(engine, "BTC") == {"2027-01-09": 50_000}
+
+
+@pytest.mark.parametrize("reply", [httpx.Response(500), build_cnbc_bars({}), {"status": "ERROR"}])
+def test_failure_keeps_the_stored_closes(engine, refresh, upstream, reply):
+    refresh()
+    upstream.add_route(GOLD_BARS, reply)
+
+    with pytest.raises(FeedError, match="XAU"):
+        refresh()
+
+    assert read_series(engine, "XAU") == {"2027-01-12": 2000}
+
+
+def test_gold_failure_does_not_stop_other_symbols(engine, refresh, upstream):
+    upstream.add_route(GOLD_BARS, httpx.Response(403, text="<html>Denied</html>"))
+    upstream.add_route(YAHOO_GLD, build_yahoo_chart(GLD_HISTORY))
+
+    with suppress(FeedError):
+        refresh()
+
+    assert read_series(engine, "GLD") == GLD_HISTORY
+
+
+@pytest.mark.usefixtures("stored_gld")
+def test_fallback_continues_the_series(engine, refresh, upstream):
+    upstream.add_route("yahoo", httpx.Response(429))
+    upstream.add_route(f"{CNBC_GLD}20270101", build_cnbc_bars({"2027-01-12": 201}))
+
+    refresh()
+
+    assert read_series(engine, "GLD") == {**GLD_HISTORY, "2027-01-12": 201}
+
+
+def test_primary_feed_repeats_a_backfill_that_the_fallback_supplied(engine, refresh, upstream):
+    upstream.add_route(CNBC_GLD, build_cnbc_bars({"2027-01-11": 200}))
+    refresh()
+    upstream.add_route(YAHOO_GLD_FULL, build_yahoo_chart(GLD_HISTORY))
+
+    refresh()
+
+    assert read_series(engine, "GLD") == GLD_HISTORY
+
+
+@pytest.mark.usefixtures("stored_gld")
+def test_split_replaces_the_whole_series(engine, refresh, upstream):
+    restated = {"2020-01-03": 71, "2020-01-06": 72, "2027-01-11": 100, "2027-01-12": 101}
+    upstream.add_route(YAHOO_GLD, build_yahoo_chart({"2027-01-11": 100, "2027-01-12": 101}))
+    upstream.add_route(YAHOO_GLD_FULL, build_yahoo_chart(restated))
+
+    refresh()
+
+    assert read_series(engine, "GLD") == restated
+
+
+@pytest.mark.usefixtures("stored_gld")
+@pytest.mark.parametrize("reply", [httpx.Response(500), build_yahoo_chart({"2027-01-11": 100})])
+def test_split_changes_nothing_without_the_restated_history(engine, refresh, upstream, reply):
+    upstream.add_route(YAHOO_GLD, build_yahoo_chart({"2027-01-11": 100, "2027-01-12": 101}))
+    upstream.add_route(YAHOO_GLD_FULL, reply)
+
+    refresh()
+
+    assert read_series(engine, "GLD") == GLD_HISTORY
+
+
+@pytest.mark.usefixtures("stored_gld")
+def test_split_keeps_imported_rows(engine, refresh, upstream):
+    import_values(engine, "GLD", {date(2020, 1, 2): 139})
+    restated = {day: close / 2 for day, close in GLD_HISTORY.items()}
+    upstream.add_route(YAHOO_GLD, build_yahoo_chart(restated))
+
+    refresh()
+
+    assert read_series(engine, "GLD") == {**restated, "2020-01-02": 139}
+
+
+def test_feed_writes_only_outside_an_imported_span(engine, refresh, upstream):
+    import_values(engine, "XAU", {date(2027, 1, 5): 1905, date(2027, 1, 7): 1907})
+    upstream.add_route(GOLD_BARS, build_cnbc_bars({f"2027-01-0{day}": 2000 for day in range(4, 9)}))
+
+    refresh()
+
+    expected = {"2027-01-04": 2000, "2027-01-05": 1905, "2027-01-07": 1907, "2027-01-08": 2000}
+    assert read_series(engine, "XAU") == expected
+
+
+def test_archive_backfill_resumes_at_the_year_that_failed(engine, feeds, upstream):
+    feeds.gold_archive.years = range(1970, 1972)
+    upstream.add_route("/31536000000,", build_gold_council_year(1971))
+    with pytest.raises(FeedError):
+        backfill_gold_archive(engine, feeds.gold_archive)
+    upstream.requests.clear()
+    upstream.add_route("/0,", build_gold_council_year(1970))
+
+    backfill_gold_archive(engine, feeds.gold_archive)
+
+    assert len(upstream.requests) == 1
+    assert {day[:4] for day in read_series(engine, "XAU")} == {"1970", "1971"}
