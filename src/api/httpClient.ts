@@ -1,0 +1,13 @@
+import axios, {type AxiosInstance} from 'axios';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export const HTTP_NOT_MODIFIED = 304;
+
+export function createHttpClient(apiUrl: string): AxiosInstance {
+  return axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: status => status === 200 || status === HTTP_NOT_MODIFIED,
+  });
+}

@@ -1,0 +1,84 @@
+import type {CurrencyCode} from '../domain/currency';
+import {mergeQuotes} from '../domain/quote';
+import {
+  fxRatesSchema,
+  instrumentsSchema,
+  marketHoursSchema,
+  newsSchema,
+  oddsSchema,
+  priceSeriesSchema,
+  quotesSchema,
+  realRateSchema,
+} from './responseSchemas';
+import type {Resource} from './snapshot';
+import type {Candle, CandleRange, Quote} from './types';
+
+export interface CandlesRequest {
+  symbol: string;
+  range: CandleRange;
+}
+
+function keepUnlessReplaced(cached: Candle[], reply: Candle[]): Candle[] {
+  return reply.length > 0 ? reply : cached;
+}
+
+export function getQuotesResource(
+  symbols: readonly string[],
+): Resource<Quote[]> {
+  return {
+    key: 'quotes',
+    path: '/quotes',
+    params: {symbols: symbols.join(',')},
+    schema: quotesSchema,
+    merge: mergeQuotes,
+  };
+}
+
+export function getCandlesResource({
+  symbol,
+  range,
+}: CandlesRequest): Resource<Candle[]> {
+  return {
+    key: `candles-${symbol}-${range}`,
+    path: '/candles',
+    params: {symbol, range},
+    schema: priceSeriesSchema,
+    merge: keepUnlessReplaced,
+  };
+}
+
+export function getFxHistoryResource(
+  currency: CurrencyCode,
+): Resource<Candle[]> {
+  return {
+    key: `fx-${currency}`,
+    path: '/fx/history',
+    params: {currency},
+    schema: priceSeriesSchema,
+    merge: keepUnlessReplaced,
+  };
+}
+
+export const FX_RESOURCE = {key: 'fx', path: '/fx', schema: fxRatesSchema};
+
+export const REAL_RATE_RESOURCE = {
+  key: 'real-rate',
+  path: '/rates/real',
+  schema: realRateSchema,
+};
+
+export const NEWS_RESOURCE = {key: 'news', path: '/news', schema: newsSchema};
+
+export const ODDS_RESOURCE = {key: 'odds', path: '/odds', schema: oddsSchema};
+
+export const INSTRUMENTS_RESOURCE = {
+  key: 'instruments',
+  path: '/instruments',
+  schema: instrumentsSchema,
+};
+
+export const MARKET_HOURS_RESOURCE = {
+  key: 'market-hours',
+  path: '/market/hours',
+  schema: marketHoursSchema,
+};

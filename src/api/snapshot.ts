@@ -1,0 +1,84 @@
+import type {AxiosInstance} from 'axios';
+import {z} from 'zod';
+
+import type {FileService} from '../services/FileService';
+import {HTTP_NOT_MODIFIED} from './httpClient';
+
+/** One cacheable GET request. */
+export interface Resource<T> {
+  /** Identifies the resource in the file cache. */
+  key: string;
+  path: string;
+  params?: Record<string, string>;
+  schema: z.ZodType<T>;
+  /** Combines a reply with the cached data. By default the reply replaces it. */
+  merge?: (cached: T, reply: T) => T;
+}
+
+export interface Snapshot<T> {
+  data: T;
+  etag: string | null;
+  fetchedAt: number;
+}
+
+function getCacheFileName(key: string): string {
+  return `${key.replace(/[^\w.-]/g, '_')}.json`;
+}
+
+/** A frozen snapshot spares Immer from walking thousands of candles. */
+function createSnapshot<T>(snapshot: Snapshot<T>): Snapshot<T> {
+  return Object.freeze(snapshot);
+}
+
+/** The cache is disposable: a missing or invalid file is a cache miss. */
+export async function readCachedSnapshot<T>(
+  files: FileService,
+  {key, schema}: Resource<T>,
+): Promise<Snapshot<T> | undefined> {
+  const snapshotSchema = z.object({
+    data: schema,
+    etag: z.string().nullable(),
+    fetchedAt: z.number(),
+  });
+  try {
+    const text = await files.readFile('cache', getCacheFileName(key));
+    return createSnapshot(
+      snapshotSchema.parse(JSON.parse(text)) as Snapshot<T>,
+    );
+  } catch {
+    return undefined;
+  }
+}
+
+export async function writeCachedSnapshot<T>(
+  files: FileService,
+  {key}: Resource<T>,
+  snapshot: Snapshot<T>,
+): Promise<void> {
+  await files
+    .writeFile('cache', getCacheFileName(key), JSON.stringify(snapshot))
+    // A failed write costs one download at the next launch.
+    .catch(() => undefined);
+}
+
+/** Sends a conditional request. Rejects on any failure or invalid reply. */
+export async function fetchSnapshot<T>(
+  http: AxiosInstance,
+  {path, params, schema, merge}: Resource<T>,
+  cached?: Snapshot<T>,
+): Promise<Snapshot<T>> {
+  const response = await http.get<unknown>(path, {
+    params,
+    headers: cached?.etag ? {'If-None-Match': cached.etag} : {},
+  });
+  const fetchedAt = Date.now();
+  if (cached && response.status === HTTP_NOT_MODIFIED) {
+    return createSnapshot({...cached, fetchedAt});
+  }
+  const reply = schema.parse(response.data);
+  return createSnapshot({
+    data: cached && merge ? merge(cached.data, reply) : reply,
+    etag: response.headers.etag ?? null,
+    fetchedAt,
+  });
+}

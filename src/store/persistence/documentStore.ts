@@ -1,0 +1,188 @@
+import type {FileService} from '../../services/FileService';
+
+export interface DocumentFormat<T> {
+  /** File name prefix: generations are `<name>.<generation>.json`. */
+  name: string;
+  version: number;
+  /** Validates the stored data, and throws when it is invalid. */
+  parse(data: unknown): T;
+}
+
+export type LoadResult<T> =
+  | {status: 'loaded' | 'recovered'; data: T}
+  | {status: 'empty' | 'unreadable' | 'newerVersion'; data?: undefined};
+
+/** One versioned JSON document. Operations run one at a time, in call order. */
+export interface DocumentStore<T> {
+  /** `recovered` means that the newest file is invalid and an older one loaded. */
+  load(): Promise<LoadResult<T>>;
+  /** Rejects unless the last `load` found a usable document, or none at all. */
+  save(data: T): Promise<void>;
+  /** Keeps every generation under another name, and starts an empty document. */
+  archiveAll(): Promise<void>;
+  /** Deletes every generation, and every temporary and archived file. */
+  deleteAll(): Promise<void>;
+}
+
+const DIRECTORY = 'documents';
+
+function decodeDocument<T>(
+  text: string,
+  format: DocumentFormat<T>,
+): LoadResult<T> {
+  try {
+    const {version, data} = JSON.parse(text);
+    if (version > format.version) {
+      return {status: 'newerVersion'};
+    }
+    return version === format.version
+      ? {status: 'loaded', data: format.parse(data)}
+      : {status: 'unreadable'};
+  } catch {
+    return {status: 'unreadable'};
+  }
+}
+
+export function createDocumentStore<T>(
+  files: FileService,
+  format: DocumentFormat<T>,
+): DocumentStore<T> {
+  const temporaryName = `${format.name}.tmp`;
+  let queue: Promise<unknown> = Promise.resolve();
+  let isWritable = false;
+  let validGeneration = 0;
+
+  function enqueue<R>(operation: () => Promise<R>): Promise<R> {
+    const result = queue.then(operation);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  function getFileName(generation: number, extension = 'json'): string {
+    return `${format.name}.${generation}.${extension}`;
+  }
+
+  async function listOwnFiles(): Promise<string[]> {
+    const names = await files.listFiles(DIRECTORY);
+    return names.filter(name => name.startsWith(`${format.name}.`));
+  }
+
+  /** Returns the generations of the files that match `pattern`, newest first. */
+  async function listGenerations(
+    pattern = /\.(\d+)\.json$/,
+  ): Promise<number[]> {
+    return (await listOwnFiles())
+      .flatMap(name => pattern.exec(name)?.[1] ?? [])
+      .map(Number)
+      .sort((left, right) => right - left);
+  }
+
+  async function archiveAfter(lastKeptGeneration: number): Promise<void> {
+    for (const generation of await listGenerations()) {
+      if (generation > lastKeptGeneration) {
+        const [lastArchive = 0] = await listGenerations(/\.(\d+)\.archived$/);
+        await files.moveFile(
+          DIRECTORY,
+          getFileName(generation),
+          getFileName(lastArchive + 1, 'archived'),
+        );
+      }
+    }
+  }
+
+  async function readNewestValid(): Promise<LoadResult<T>> {
+    const generations = await listGenerations();
+    validGeneration = 0;
+    for (const generation of generations) {
+      const text = await files.readFile(DIRECTORY, getFileName(generation));
+      const result = decodeDocument(text, format);
+      if (result.status === 'newerVersion') {
+        return result;
+      }
+      if (result.status === 'loaded') {
+        validGeneration = generation;
+        const isNewest = generation === generations[0];
+        return {...result, status: isNewest ? 'loaded' : 'recovered'};
+      }
+    }
+    return {status: generations.length === 0 ? 'empty' : 'unreadable'};
+  }
+
+  async function verifyFile(name: string, expected: string): Promise<void> {
+    if ((await files.readFile(DIRECTORY, name)) !== expected) {
+      throw new Error(`File ${name} was written incompletely.`);
+    }
+  }
+
+  async function writeGeneration(name: string, text: string): Promise<void> {
+    await files.writeFile(DIRECTORY, temporaryName, text);
+    await verifyFile(temporaryName, text);
+    try {
+      await files.moveFile(DIRECTORY, temporaryName, name);
+      await verifyFile(name, text);
+    } catch (error) {
+      // The save is reported as failed, so the next launch must not load it.
+      await files.deleteFile(DIRECTORY, name).catch(() => undefined);
+      throw error;
+    }
+  }
+
+  async function deleteGenerationsBefore(oldestKept: number): Promise<void> {
+    for (const generation of await listGenerations()) {
+      if (generation < oldestKept) {
+        await files.deleteFile(DIRECTORY, getFileName(generation));
+      }
+    }
+  }
+
+  return {
+    load: () =>
+      enqueue(async () => {
+        // An I/O error may be transient, so it never selects an older generation.
+        const result = await readNewestValid().catch((): LoadResult<T> => ({
+          status: 'unreadable',
+        }));
+        isWritable =
+          result.status !== 'unreadable' && result.status !== 'newerVersion';
+        return result;
+      }),
+
+    save: data =>
+      enqueue(async () => {
+        if (!isWritable) {
+          throw new Error(`Document ${format.name} is not loaded.`);
+        }
+        await archiveAfter(validGeneration);
+        const text = JSON.stringify({version: format.version, data});
+        await writeGeneration(getFileName(validGeneration + 1), text);
+        validGeneration += 1;
+        // The data is stored; the next save retries a failed clean-up.
+        await deleteGenerationsBefore(validGeneration - 1).catch(
+          () => undefined,
+        );
+      }),
+
+    archiveAll: () =>
+      enqueue(async () => {
+        await archiveAfter(0);
+        validGeneration = 0;
+        isWritable = true;
+      }),
+
+    deleteAll: () =>
+      enqueue(async () => {
+        // The current generation goes last, so a failure cannot expose an older one.
+        const currentName = getFileName(validGeneration);
+        const names = await listOwnFiles();
+        names.sort(
+          (left, right) =>
+            Number(left === currentName) - Number(right === currentName),
+        );
+        for (const name of names) {
+          await files.deleteFile(DIRECTORY, name);
+        }
+        validGeneration = 0;
+        isWritable = true;
+      }),
+  };
+}
