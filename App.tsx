@@ -1,0 +1,61 @@
+import './src/i18n';
+
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+
+import {ToastHost} from './src/components/ToastHost';
+import {AppProviders} from './src/context/AppProviders';
+import {useAppDispatch} from './src/hooks/storeHooks';
+import {useMarketPolling} from './src/hooks/useMarketPolling';
+import {RootNavigator} from './src/navigation/RootNavigator';
+import type {AppServices} from './src/services/AppServices';
+import {createAppStore} from './src/store/createAppStore';
+import {launchApp} from './src/store/launchApp';
+import {watchDeviceState} from './src/store/marketLifecycle';
+import {defineStyles} from './src/theme';
+
+/** A component of its own, so that polling state re-renders no screen. */
+function MarketPoller() {
+  useMarketPolling();
+  return null;
+}
+
+function AppRoot() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const [isLaunched, setIsLaunched] = useState(false);
+
+  useEffect(() => {
+    dispatch(launchApp()).then(() => setIsLaunched(true));
+    return dispatch(watchDeviceState());
+  }, [dispatch]);
+
+  return (
+    <View style={styles.root}>
+      {isLaunched && (
+        <>
+          <RootNavigator />
+          <MarketPoller />
+          <ToastHost />
+        </>
+      )}
+    </View>
+  );
+}
+
+interface AppProps {
+  services: AppServices;
+}
+
+export function App({services}: AppProps) {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <AppProviders services={services} store={store}>
+      <AppRoot />
+    </AppProviders>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  root: {flex: 1, backgroundColor: colors.background},
+}));
