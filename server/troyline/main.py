@@ -30,6 +30,8 @@ def create_app(engine: Engine, gold_calendar: TradingCalendar = GOLD_CALENDAR) -
         generate_unique_id_function=get_operation_id,
         docs_url=None,
         redoc_url=None,
+        # OpenTelemetry request spans would record client addresses.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     app.add_exception_handler(NotFoundError, handle_not_found)
     app.add_exception_handler(DataUnavailableError, handle_data_unavailable)
@@ -72,6 +74,8 @@ def serve_app(app: FastAPI) -> None:
         ws="none",
         proxy_headers=False,
         server_header=False,
+        # Under load, uvloop leaves a burst of new connections waiting for seconds.
+        loop="asyncio",
         # Longer than the app's 30 s poll interval, so that polls reuse their connection.
         timeout_keep_alive=75,
     )

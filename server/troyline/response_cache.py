@@ -23,6 +23,7 @@ logger = logging.getLogger(__name__)
 
 MAX_CACHE_BYTES = 48 * 1024 * 1024
 ENTRY_OVERHEAD_BYTES = 2048
+GZIP_LEVEL = 5
 RETRY_SECONDS = 1
 RELOAD_TIMEOUT_SECONDS = 0.5
 GZIP_ACCEPTED_PATTERN = re.compile(r"gzip(?!\s*;\s*q=0(\.0*)?\s*(,|$))")
@@ -119,5 +120,5 @@ class ResponseCache:
             "cache-control": f"max-age={ttl_seconds}",
             "vary": "accept-encoding",
         }
-        gzip_body = gzip.compress(body, compresslevel=6, mtime=0)
+        gzip_body = gzip.compress(body, compresslevel=GZIP_LEVEL, mtime=0)
         return CacheEntry(body, gzip_body, etag, headers, started_at + ttl_seconds)

@@ -19,7 +19,7 @@ def read_values(
     )
     if exclude_imported:
         statement = statement.where(~build_imported_condition())
-    return dict(session.exec(statement).all())
+    return dict(session.connection().execute(statement).tuples().all())
 
 
 def read_latest_value(
