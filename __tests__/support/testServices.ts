@@ -30,9 +30,14 @@ export interface TestEnvironment {
   services: FakeServices;
 }
 
-/** Installs fake timers at `NOW`, and returns fakes with gold at 2000 USD. */
+/**
+ * Installs fake timers at `NOW`, and returns fakes with gold at 2000 USD and a
+ * premium user. For a free user, set `services.billing.ownedPlan` to null.
+ */
 export function createTestEnvironment(): TestEnvironment {
   jest.useFakeTimers({now: NOW});
   const stub = new ApiStub({now: NOW});
-  return {stub, services: createFakeServices(createStubClient(stub))};
+  const services = createFakeServices(createStubClient(stub));
+  services.billing.ownedPlan = 'yearly';
+  return {stub, services};
 }

@@ -1,6 +1,8 @@
 import type {AxiosInstance} from 'axios';
 
 import type {AppServices} from '../../src/services/AppServices';
+import {FakeBackgroundService} from './FakeBackgroundService';
+import {FakeBillingService} from './FakeBillingService';
 import {
   FakeDocumentPickerService,
   FakeHapticsService,
@@ -9,6 +11,7 @@ import {
   FakeShareService,
 } from './fakeDeviceServices';
 import {FakeFileService} from './FakeFileService';
+import {FakePushService} from './FakePushService';
 import {FAKE_VIEWS} from './fakeViews';
 
 /** Returns a full set of services whose fakes keep their concrete types. */
@@ -25,6 +28,9 @@ export function createFakeServices(http: AxiosInstance) {
     orientation: new FakeOrientationService(),
     sharing: new FakeShareService(),
     documentPicker: new FakeDocumentPickerService(),
+    billing: new FakeBillingService(),
+    push: new FakePushService(),
+    background: new FakeBackgroundService(),
     views: FAKE_VIEWS,
   } satisfies AppServices;
 }

@@ -1,6 +1,8 @@
 import type {AxiosInstance} from 'axios';
 
 import type {DeviceLocale} from '../domain/formatting/dateFormatter';
+import type {BackgroundService} from './BackgroundService';
+import type {BillingService} from './BillingService';
 import type {
   DocumentPickerService,
   HapticsService,
@@ -10,6 +12,7 @@ import type {
 } from './deviceServices';
 import type {FileService} from './FileService';
 import type {NativeViews} from './nativeViews';
+import type {PushService} from './PushService';
 
 /** Everything outside JavaScript that the app uses. An entry point provides it. */
 export interface AppServices {
@@ -26,5 +29,8 @@ export interface AppServices {
   orientation: OrientationService;
   sharing: ShareService;
   documentPicker: DocumentPickerService;
+  billing: BillingService;
+  push: PushService;
+  background: BackgroundService;
   views: NativeViews;
 }

@@ -1,7 +1,17 @@
 import {combineSlices} from '@reduxjs/toolkit';
 
 import {marketApi} from '../api/marketApi';
+import {alertsSlice} from './alerts/alertsSlice';
+import {calculatorSlice} from './calculatorSlice';
+import {portfolioSlice} from './portfolio/portfolioSlice';
 import {settingsSlice} from './settingsSlice';
 import {toastSlice} from './toastSlice';
 
-export const rootReducer = combineSlices(marketApi, settingsSlice, toastSlice);
+export const rootReducer = combineSlices(
+  marketApi,
+  alertsSlice,
+  calculatorSlice,
+  portfolioSlice,
+  settingsSlice,
+  toastSlice,
+);
