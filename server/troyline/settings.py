@@ -3,11 +3,14 @@ from pathlib import Path
 from typing import Literal
 
 from pydantic import field_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class Settings(BaseSettings):
     """Process settings, each read from the environment variable of the same name."""
+
+    # An invalid DATABASE_URL can still hold a password.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str = "postgresql+psycopg:///troyline_dev"
     feeds_file: Path | None = None

@@ -60,7 +60,9 @@ class HostState:
     def start_backoff(self, minimum_seconds: float) -> None:
         doubled_seconds = self.backoff_seconds * 2 or INITIAL_BACKOFF_SECONDS
         self.backoff_seconds = min(doubled_seconds, MAX_BACKOFF_SECONDS)
-        self.blocked_until = time.monotonic() + max(self.backoff_seconds, minimum_seconds)
+        blocked_until = time.monotonic() + max(self.backoff_seconds, minimum_seconds)
+        # A request that was already in flight must not shorten a Retry-After.
+        self.blocked_until = max(self.blocked_until, blocked_until)
 
 
 class FeedClient:

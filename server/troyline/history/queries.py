@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from datetime import date
 
-from sqlalchemy import ARRAY, ColumnElement, Date, Double, cast, exists, func, literal
+from sqlalchemy import ARRAY, ColumnElement, Date, Double, Select, cast, exists, func, literal
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, select
 
@@ -13,7 +13,7 @@ def read_values(
 ) -> dict[date, float]:
     """Return the values from `first_day` on, in ascending date order."""
     statement = (
-        select(col(DailyValue.day), col(DailyValue.value))
+        Select[tuple[date, float]](col(DailyValue.day), col(DailyValue.value))
         .where(DailyValue.series == series, DailyValue.day >= first_day)
         .order_by(col(DailyValue.day))
     )
