@@ -14,7 +14,7 @@ def read_values(
     """Return the values from `first_day` on, in ascending date order."""
     statement = (
         Select[tuple[date, float]](col(DailyValue.day), col(DailyValue.value))
-        .where(DailyValue.series == series, DailyValue.day >= first_day)
+        .where(col(DailyValue.series) == series, col(DailyValue.day) >= first_day)
         .order_by(col(DailyValue.day))
     )
     if exclude_imported:
