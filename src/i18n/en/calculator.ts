@@ -1,0 +1,61 @@
+export const calculator = {
+  title: 'Calculator',
+  unitPrice: '{{price}} / {{unit}}',
+  mode: 'Direction',
+  modes: {weightToValue: 'Weight to value', valueToWeight: 'Value to weight'},
+  inputLabels: {weightToValue: 'Weight', valueToWeight: 'Value'},
+  unit: 'Unit',
+  unitGrams: '{{grams}} g',
+  karatLabel: 'Karat',
+  allKarats: 'All karats',
+  resultTitles: {
+    weightToValue: {
+      off: 'Gold value at spot',
+      selling: 'Selling price',
+      scrap: 'Scrap payout',
+    },
+    valueToWeight: {
+      off: 'Weight at spot',
+      selling: 'Weight at your selling price',
+      scrap: 'Weight for this payout',
+    },
+  },
+  weight: '{{weight}} {{unit}}',
+  fineContent: '{{weight}} of fine gold · {{karat}}K ({{fineness}})',
+  prompts: {
+    weightToValue: 'Enter the weight of the metal, without stones',
+    valueToWeight: 'Enter a value to see its weight',
+    percentages: 'Check the percentages under Adjust',
+  },
+  priceUnavailable: 'No gold price yet',
+  adjust: {
+    title: 'Adjust',
+    kind: 'Adjustment',
+    kinds: {off: 'Off', selling: 'Selling', scrap: 'Buying scrap'},
+    hints: {
+      off: 'Add your premium, making charge and tax, or pay a share of melt for scrap.',
+      selling: 'Each percentage is added to the sum before it.',
+      scrap: 'The share of the melt value that you pay.',
+    },
+    percentages: {
+      premium: 'Local premium',
+      making: 'Making charge',
+      tax: 'Tax',
+      payout: 'Payout',
+    },
+  },
+  breakdown: {
+    meltValue: 'Melt value',
+    premium: 'Local premium {{percent}}%',
+    making: 'Making charge {{percent}}%',
+    tax: 'Tax {{percent}}%',
+    payout: 'Paying {{percent}}% of melt',
+    total: 'Total',
+  },
+  addToPortfolio: 'Add to portfolio',
+  table: {
+    title: 'Karat table',
+    priceColumn: 'Spot per {{unit}}',
+    row: '{{karat}}K, fineness {{fineness}}, {{price}}',
+  },
+} as const;

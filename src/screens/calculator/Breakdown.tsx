@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Divider} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {useFormatter} from '../../context/FormatterContext';
+import type {Appraisal} from '../../domain/calculator';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {selectCurrency} from '../../store/settingsSlice';
+import {SPACING} from '../../theme';
+
+interface BreakdownProps {
+  appraisal: Appraisal;
+}
+
+export function Breakdown({appraisal}: BreakdownProps) {
+  const {t} = useTranslation('calculator');
+  const {formatMoney, formatQuantity} = useFormatter();
+  const currency = useAppSelector(selectCurrency);
+
+  return (
+    <View style={styles.breakdown}>
+      <DetailRow
+        label={t('breakdown.meltValue')}
+        value={formatMoney(appraisal.meltValue, currency)}
+      />
+      {appraisal.lineItems.map(({name, percent, amount}) => (
+        <DetailRow
+          key={name}
+          label={t(`breakdown.${name}`, {percent: formatQuantity(percent)})}
+          value={formatMoney(amount, currency, {sign: 'always'})}
+        />
+      ))}
+      <View style={styles.rule}>
+        <Divider />
+      </View>
+      <DetailRow
+        isTotal
+        label={t('breakdown.total')}
+        value={formatMoney(appraisal.total, currency)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  breakdown: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  rule: {marginVertical: SPACING.xs},
+});
