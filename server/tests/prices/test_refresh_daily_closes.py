@@ -25,15 +25,15 @@ GLD_HISTORY = {"2020-01-02": 140, "2020-01-03": 142, "2020-01-06": 144, "2027-01
 
 
 @pytest.fixture
-def refresh(engine, feeds, upstream):
+def refresh_closes(engine, feeds, upstream):
     upstream.add_route(GOLD_BARS, build_cnbc_bars({"2027-01-12": 2000}))
     return lambda: refresh_daily_closes(engine, feeds)
 
 
 @pytest.fixture
-def stored_gld(refresh, upstream):
+def stored_gld(refresh_closes, upstream):
     upstream.add_route(YAHOO_GLD, build_yahoo_chart(GLD_HISTORY))
-    refresh()
+    refresh_closes()
 
 
 def import_values(engine, series, values):
@@ -41,135 +41,139 @@ def import_values(engine, series, values):
         store_imported_values(session, series, values)
 
 
-def test_backfill_logs_its_progress(refresh, caplog):
+def test_backfill_logs_its_progress(refresh_closes, caplog):
     caplog.set_level(logging.INFO, "troyline")
 
-    refresh()
+    refresh_closes()
 
     assert "Backfilled XAU from cnbc-bars: 1 closes since 2027-01-12" in caplog.messages
 
 
-def test_later_run_fetches_only_recent_closes(refresh, upstream):
-    refresh()
-    refresh()
+def test_later_run_fetches_only_recent_closes(refresh_closes, upstream):
+    refresh_closes()
+    refresh_closes()
 
     start_dates = [url.partition(GOLD_BARS)[2][:8] for url in upstream.list_urls(GOLD_BARS)]
     assert start_dates == ["20100101", "20270102"]
 
 
-def test_unfinished_session_is_not_stored(engine, refresh, upstream):
+def test_unfinished_session_is_not_stored(engine, refresh_closes, upstream):
     upstream.add_route(GOLD_BARS, build_cnbc_bars({"2027-01-12": 2000, "2027-01-13": 2010}))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "XAU") == {"2027-01-12": 2000}
 
 
-def test_session_is_stored_after_it_closes(engine, refresh, upstream, clock):
+def test_session_is_stored_after_it_closes(engine, refresh_closes, upstream, clock):
     clock.move_to(parse_new_york_time("2027-01-13 17:20").timestamp())
     upstream.add_route(GOLD_BARS, build_cnbc_bars({"2027-01-13": 2010}))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "XAU") == {"2027-01-13": 2010}
 
 
-def test_weekend_placeholder_bars_are_dropped(engine, refresh, upstream):
+def test_weekend_placeholder_bars_are_dropped(engine, refresh_closes, upstream):
     closes = {"2027-01-08": 2000, "2027-01-09": 2000, "2027-01-10": 2000}
     upstream.add_route(GOLD_BARS, build_cnbc_bars(closes))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "XAU") == {"2027-01-08": 2000}
 
 
-def test_bitcoin_keeps_its_weekend_bars(engine, refresh, upstream):
+def test_bitcoin_keeps_its_weekend_bars(engine, refresh_closes, upstream):
     upstream.add_route("/BTC.CM=/1D/", build_cnbc_bars({"2027-01-09": 50_000}))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "BTC") == {"2027-01-09": 50_000}
 
 
 @pytest.mark.parametrize("reply", [httpx.Response(500), build_cnbc_bars({}), {"status": "ERROR"}])
-def test_failure_keeps_the_stored_closes(engine, refresh, upstream, reply):
-    refresh()
+def test_failure_keeps_the_stored_closes(engine, refresh_closes, upstream, reply):
+    refresh_closes()
     upstream.add_route(GOLD_BARS, reply)
 
     with pytest.raises(FeedError, match="XAU"):
-        refresh()
+        refresh_closes()
 
     assert read_series(engine, "XAU") == {"2027-01-12": 2000}
 
 
-def test_gold_failure_does_not_stop_other_symbols(engine, refresh, upstream):
+def test_gold_failure_does_not_stop_other_symbols(engine, refresh_closes, upstream):
     upstream.add_route(GOLD_BARS, httpx.Response(403, text="<html>Denied</html>"))
     upstream.add_route(YAHOO_GLD, build_yahoo_chart(GLD_HISTORY))
 
     with suppress(FeedError):
-        refresh()
+        refresh_closes()
 
     assert read_series(engine, "GLD") == GLD_HISTORY
 
 
 @pytest.mark.usefixtures("stored_gld")
-def test_fallback_continues_the_series(engine, refresh, upstream):
+def test_fallback_continues_the_series(engine, refresh_closes, upstream):
     upstream.add_route("yahoo", httpx.Response(429))
     upstream.add_route(f"{CNBC_GLD}20270101", build_cnbc_bars({"2027-01-12": 201}))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "GLD") == {**GLD_HISTORY, "2027-01-12": 201}
 
 
-def test_primary_feed_repeats_a_backfill_that_the_fallback_supplied(engine, refresh, upstream):
+def test_primary_feed_repeats_a_backfill_that_the_fallback_supplied(
+    engine, refresh_closes, upstream
+):
     upstream.add_route(CNBC_GLD, build_cnbc_bars({"2027-01-11": 200}))
-    refresh()
+    refresh_closes()
     upstream.add_route(YAHOO_GLD_FULL, build_yahoo_chart(GLD_HISTORY))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "GLD") == GLD_HISTORY
 
 
 @pytest.mark.usefixtures("stored_gld")
-def test_split_replaces_the_whole_series(engine, refresh, upstream):
+def test_split_replaces_the_whole_series(engine, refresh_closes, upstream):
     restated = {"2020-01-03": 71, "2020-01-06": 72, "2027-01-11": 100, "2027-01-12": 101}
     upstream.add_route(YAHOO_GLD, build_yahoo_chart({"2027-01-11": 100, "2027-01-12": 101}))
     upstream.add_route(YAHOO_GLD_FULL, build_yahoo_chart(restated))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "GLD") == restated
 
 
 @pytest.mark.usefixtures("stored_gld")
 @pytest.mark.parametrize("reply", [httpx.Response(500), build_yahoo_chart({"2027-01-11": 100})])
-def test_split_changes_nothing_without_the_restated_history(engine, refresh, upstream, reply):
+def test_split_changes_nothing_without_the_restated_history(
+    engine, refresh_closes, upstream, reply
+):
     upstream.add_route(YAHOO_GLD, build_yahoo_chart({"2027-01-11": 100, "2027-01-12": 101}))
     upstream.add_route(YAHOO_GLD_FULL, reply)
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "GLD") == GLD_HISTORY
 
 
 @pytest.mark.usefixtures("stored_gld")
-def test_split_keeps_imported_rows(engine, refresh, upstream):
+def test_split_keeps_imported_rows(engine, refresh_closes, upstream):
     import_values(engine, "GLD", {date(2020, 1, 2): 139})
     restated = {day: close / 2 for day, close in GLD_HISTORY.items()}
     upstream.add_route(YAHOO_GLD, build_yahoo_chart(restated))
 
-    refresh()
+    refresh_closes()
 
     assert read_series(engine, "GLD") == {**restated, "2020-01-02": 139}
 
 
-def test_feed_writes_only_outside_an_imported_span(engine, refresh, upstream):
+def test_feed_writes_only_outside_an_imported_span(engine, refresh_closes, upstream):
     import_values(engine, "XAU", {date(2027, 1, 5): 1905, date(2027, 1, 7): 1907})
     upstream.add_route(GOLD_BARS, build_cnbc_bars({f"2027-01-0{day}": 2000 for day in range(4, 9)}))
 
-    refresh()
+    refresh_closes()
 
     expected = {"2027-01-04": 2000, "2027-01-05": 1905, "2027-01-07": 1907, "2027-01-08": 2000}
     assert read_series(engine, "XAU") == expected

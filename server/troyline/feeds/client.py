@@ -105,7 +105,7 @@ class FeedClient:
                 raise FeedError("The worker is stopping")
             host.next_request_at = time.monotonic() + min_interval_seconds
         try:
-            result = parse_body(self._download(request, max_bytes), parse)
+            result = parse_body(self._download_body(request, max_bytes), parse)
         except FeedError as error:
             if not isinstance(error, NoFeedDataError):
                 host.record_failure(error)
@@ -114,7 +114,7 @@ class FeedClient:
         host.record_success()
         return result
 
-    def _download(self, request: httpx.Request, max_bytes: int) -> bytes:
+    def _download_body(self, request: httpx.Request, max_bytes: int) -> bytes:
         try:
             for _ in range(MAX_REDIRECT_COUNT + 1):
                 response = self._client.send(request, stream=True)
