@@ -19,6 +19,23 @@ export function isQuoteFresh(quote: Quote, now: number): boolean {
   return now - quote.ts <= QUOTE_STALE_AFTER_MS;
 }
 
+/** True for spot gold and gold futures, which are priced per troy ounce. */
+export function isGoldByWeight(symbol: string): boolean {
+  return symbol === GOLD_SYMBOL || /^GC(=F|[A-Z]\d{2}\.CMX)$/.test(symbol);
+}
+
+/** Returns the relative change since the previous close. */
+export function getDayChange(quote: Quote): number {
+  return quote.price / quote.prevClose - 1;
+}
+
+/** Returns where the price lies in the day range, from 0 at the low to 1. */
+export function getRangePosition({price, low, high}: Quote): number {
+  return high > low
+    ? Math.min(Math.max((price - low) / (high - low), 0), 1)
+    : 0.5;
+}
+
 function isReplacement(current: Quote, incoming: Quote): boolean {
   // The server can correct a price, range or previous close at the same `ts`.
   const isCorrection =
@@ -78,14 +95,6 @@ function getNewYorkOffset(timestamp: number): number {
   return (isDaylightTime ? -4 : -5) * HOUR_MS;
 }
 
-function isMetalSession(symbol: string): boolean {
-  return (
-    symbol === GOLD_SYMBOL ||
-    symbol === SILVER_SYMBOL ||
-    symbol.startsWith('GC')
-  );
-}
-
 /**
  * Returns UTC midnight of the trading date of `quote`. Bitcoin trades in UTC
  * days and stocks in New York days. The next day's session of spot metals and
@@ -95,6 +104,8 @@ export function getTradingDay(quote: Pick<Quote, 'symbol' | 'ts'>): number {
   if (quote.symbol === BITCOIN_SYMBOL) {
     return floorToUtcDay(quote.ts);
   }
-  const sessionShift = isMetalSession(quote.symbol) ? 6 * HOUR_MS : 0;
+  const isMetal =
+    isGoldByWeight(quote.symbol) || quote.symbol === SILVER_SYMBOL;
+  const sessionShift = isMetal ? 6 * HOUR_MS : 0;
   return floorToUtcDay(quote.ts + getNewYorkOffset(quote.ts) + sessionShift);
 }

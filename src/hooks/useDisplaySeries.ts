@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 
 import type {CandleRange} from '../api/types';
+import {isIntradayRange} from '../domain/chart/ranges';
 import {
   convertDailySeries,
   type ConvertedSeries,
@@ -12,10 +13,6 @@ import {selectCurrency} from '../store/settingsSlice';
 import {useAppSelector} from './storeHooks';
 import {useExchangeRates} from './useExchangeRates';
 import {type Loadable, useCandles} from './useMarketData';
-
-export function isIntradayRange(range: CandleRange): boolean {
-  return range === '1D' || range === '5D';
-}
 
 /**
  * Returns the candles of `symbol` in the display currency, without the live

@@ -5,14 +5,21 @@ import {GOLD_SYMBOL, type Quote} from '../domain/quote';
 import {selectCurrency} from './settingsSlice';
 import type {RootState} from './types';
 
-const {getQuotes, getFxRates, getInstruments, getMarketHours, getNews} =
-  marketApi.endpoints;
+const {
+  getQuotes,
+  getFxRates,
+  getInstruments,
+  getMarketHours,
+  getNews,
+  getOdds,
+} = marketApi.endpoints;
 
 export const selectQuotesQuery = getQuotes.select(undefined);
 export const selectFxRatesQuery = getFxRates.select(undefined);
 const selectInstrumentsQuery = getInstruments.select(undefined);
 const selectMarketHoursQuery = getMarketHours.select(undefined);
 const selectNewsQuery = getNews.select(undefined);
+const selectOddsQuery = getOdds.select(undefined);
 
 /** Returns the quote in USD. */
 export function selectQuote(
@@ -67,7 +74,7 @@ export function selectIsForeground(state: RootState): boolean {
   return state.marketApi.config.focused;
 }
 
-export type DataSource = 'prices' | 'news';
+export type DataSource = 'prices' | 'signals';
 
 /**
  * Returns the time of the cached data while it stands in for `source`: without
@@ -77,12 +84,18 @@ export function selectOfflineSince(
   state: RootState,
   source: DataSource,
 ): number | undefined {
-  const {error, data} =
-    source === 'prices' ? selectQuotesQuery(state) : selectNewsQuery(state);
-  if (error === undefined && selectIsConnected(state)) {
+  const queries =
+    source === 'prices'
+      ? [selectQuotesQuery(state)]
+      : [selectNewsQuery(state), selectOddsQuery(state)];
+  const staleQuery = queries.find(
+    ({data, error}) =>
+      data && (error !== undefined || !selectIsConnected(state)),
+  );
+  if (!staleQuery) {
     return undefined;
   }
   return source === 'prices'
     ? selectQuote(state, GOLD_SYMBOL)?.ts
-    : data?.fetchedAt;
+    : staleQuery.data?.fetchedAt;
 }

@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
+import {CHART_RANGES} from '../domain/chart/ranges';
 import {CURRENCY_CODES} from '../domain/currency';
 import {PRICE_UNITS} from '../domain/units';
 import {persistPreferences} from './persistence/persistPreferences';
@@ -13,6 +14,7 @@ const settingsSchema = z.object({
   currency: z.enum(CURRENCY_CODES),
   priceUnit: z.enum(PRICE_UNITS),
   chartStyle: z.enum(CHART_STYLES),
+  chartRange: z.enum(CHART_RANGES),
   appearance: z.enum(APPEARANCES),
   areAmountsHidden: z.boolean(),
 });
@@ -24,6 +26,7 @@ export const DEFAULT_SETTINGS: Settings = {
   currency: 'USD',
   priceUnit: 'oz',
   chartStyle: 'line',
+  chartRange: '1Y',
   appearance: 'system',
   areAmountsHidden: false,
 };
@@ -42,6 +45,7 @@ export const settingsSlice = createSlice({
     selectCurrency: state => state.currency,
     selectPriceUnit: state => state.priceUnit,
     selectChartStyle: state => state.chartStyle,
+    selectChartRange: state => state.chartRange,
     selectAppearance: state => state.appearance,
     selectAreAmountsHidden: state => state.areAmountsHidden,
   },
@@ -53,6 +57,7 @@ export const {
   selectCurrency,
   selectPriceUnit,
   selectChartStyle,
+  selectChartRange,
   selectAppearance,
   selectAreAmountsHidden,
 } = settingsSlice.selectors;
