@@ -11,6 +11,8 @@ from troyline.feeds.client import FeedClient
 from troyline.feeds.config import load_feed_config
 from troyline.feeds.container import Feeds, create_live_feeds
 from troyline.fx.refresh import backfill_fx_archive, refresh_fx_rates
+from troyline.news.refresh import refresh_logos, refresh_news
+from troyline.odds.refresh import refresh_odds
 from troyline.prices.refresh_candles import (
     backfill_gold_archive,
     refresh_daily_closes,
@@ -29,6 +31,9 @@ def create_jobs(engine: Engine, feeds: Feeds) -> list[Job]:
         Job("dailyCandles", partial(refresh_daily_closes, engine, feeds.prices)),
         Job("fx", partial(refresh_fx_rates, engine, feeds.fx)),
         Job("rates", partial(refresh_yields, engine, feeds.yields)),
+        Job("news", partial(refresh_news, engine, feeds.news)),
+        Job("logos", partial(refresh_logos, engine, feeds.news), timedelta(hours=6)),
+        Job("odds", partial(refresh_odds, engine, feeds.odds)),
     ]
     if gold_archive := feeds.prices.gold_archive:
         jobs.append(Job("goldArchive", partial(backfill_gold_archive, engine, gold_archive)))

@@ -4,6 +4,8 @@ from typing import Annotated
 
 from pydantic import BaseModel, ConfigDict, StringConstraints
 
+from troyline.feeds.publisher import PublisherConfig
+
 FeedUrl = Annotated[str, StringConstraints(pattern=r"^https?://\S+$")]
 
 
@@ -21,6 +23,8 @@ class FeedConfig(BaseModel):
     ecb_daily_url: FeedUrl
     ecb_history_url: FeedUrl
     fred_url: FeedUrl
+    polymarket_url: FeedUrl
+    publishers: list[PublisherConfig]
 
 
 def load_feed_config(path: Path) -> FeedConfig:

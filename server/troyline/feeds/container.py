@@ -8,6 +8,7 @@ from troyline.feeds.config import FeedConfig
 from troyline.feeds.ecb import EcbFeed
 from troyline.feeds.fred import FredFeed
 from troyline.feeds.gold_council import GoldCouncilFeed
+from troyline.feeds.polymarket import PolymarketFeed
 from troyline.feeds.protocols import (
     CandleFeed,
     FxArchiveFeed,
@@ -16,6 +17,8 @@ from troyline.feeds.protocols import (
     QuoteFeed,
     YieldFeed,
 )
+from troyline.feeds.publisher import PublisherFeed
+from troyline.feeds.signal_protocols import NewsFeed, OddsFeed
 from troyline.feeds.swissquote import SwissquoteFeed
 from troyline.feeds.yahoo import YahooFeed
 from troyline.market.calendars import TradingCalendar, get_calendar
@@ -40,6 +43,8 @@ class Feeds:
     fx: FxFeed
     fx_archive: FxArchiveFeed | None = None
     yields: YieldFeed
+    news: Sequence[NewsFeed]
+    odds: OddsFeed
 
 
 def create_live_feeds(config: FeedConfig, client: FeedClient) -> Feeds:
@@ -58,4 +63,6 @@ def create_live_feeds(config: FeedConfig, client: FeedClient) -> Feeds:
         fx=EcbFeed(client, config.ecb_daily_url, config.ecb_history_url),
         fx_archive=fred,
         yields=fred,
+        news=[PublisherFeed(client, publisher) for publisher in config.publishers],
+        odds=PolymarketFeed(client, config.polymarket_url),
     )
