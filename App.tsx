@@ -8,8 +8,11 @@ import {AppProviders} from './src/context/AppProviders';
 import {useAppDispatch} from './src/hooks/storeHooks';
 import {useMarketPolling} from './src/hooks/useMarketPolling';
 import {RootNavigator} from './src/navigation/RootNavigator';
+import {PushBanner} from './src/screens/alerts/PushBanner';
 import type {AppServices} from './src/services/AppServices';
+import {watchAlerts} from './src/store/alerts/watchAlerts';
 import {createAppStore} from './src/store/createAppStore';
+import {watchEntitlement} from './src/store/entitlement/entitlementThunks';
 import {launchApp} from './src/store/launchApp';
 import {watchDeviceState} from './src/store/marketLifecycle';
 import {defineStyles} from './src/theme';
@@ -30,12 +33,21 @@ function AppRoot() {
     return dispatch(watchDeviceState());
   }, [dispatch]);
 
+  // Runs after the effects of PushBanner, which must be listening when alerts fire.
+  useEffect(() => {
+    const subscriptions = isLaunched
+      ? [dispatch(watchEntitlement()), dispatch(watchAlerts())]
+      : [];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [dispatch, isLaunched]);
+
   return (
     <View style={styles.root}>
       {isLaunched && (
         <>
           <RootNavigator />
           <MarketPoller />
+          <PushBanner />
           <ToastHost />
         </>
       )}

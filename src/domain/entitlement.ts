@@ -1,3 +1,5 @@
+import {DAY_MS} from './calendarDate';
+
 export const PLAN_IDS = ['yearly', 'monthly', 'lifetime'] as const;
 
 export type PlanId = (typeof PLAN_IDS)[number];
@@ -19,4 +21,33 @@ export interface Entitlement {
   expiresAt: string | null;
   /** ISO datetime of the store's answer. */
   checkedAt: string;
+}
+
+export const MAX_CACHE_AGE_MS = 7 * DAY_MS;
+
+/**
+ * Returns whether `entitlement` can stand in for a failed check. `expiresAt` is
+ * ignored, because the store renews a subscription while the phone is offline.
+ */
+export function isCacheValid(entitlement: Entitlement, now: number): boolean {
+  const age = now - Date.parse(entitlement.checkedAt);
+  return age >= 0 && age <= MAX_CACHE_AGE_MS;
+}
+
+/** Returns the yearly plan's saving on twelve months, in percent, rounded down. */
+export function getYearlySaving(plans: readonly Plan[]): number | undefined {
+  const yearly = plans.find(({id}) => id === 'yearly');
+  const monthly = plans.find(({id}) => id === 'monthly');
+  if (!yearly || !monthly) {
+    return undefined;
+  }
+  const percent = 100 - (100 * yearly.price) / (12 * monthly.price);
+  // Removes binary rounding error, which could turn an exact 50 into 49.
+  const saving = Math.floor(Number(percent.toFixed(6)));
+  return saving > 0 ? saving : undefined;
+}
+
+/** Returns `plans` in the order of `PLAN_IDS`. */
+export function sortPlans(plans: readonly Plan[]): Plan[] {
+  return PLAN_IDS.flatMap(id => plans.find(plan => plan.id === id) ?? []);
 }

@@ -5,7 +5,10 @@ import {View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Icon, type IconName} from '../components/Icon';
 import {Touchable} from '../components/Touchable';
+import {useAppSelector} from '../hooks/storeHooks';
+import {selectAccess} from '../store/entitlement/entitlementSlice';
 import {defineStyles, SPACING} from '../theme';
+import {isPremiumTab} from './premiumTabs';
 import type {TabRoutes} from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
@@ -21,15 +24,22 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isFree = useAppSelector(selectAccess) === 'free';
 
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const isSelected = index === state.index;
+        const isLocked = isFree && isPremiumTab(name);
+        const title = t(`tabs.${name}`);
         const color = isSelected ? 'primary' : 'secondary';
 
         function selectTab() {
+          if (isLocked) {
+            navigation.navigate('Paywall', {destination: name});
+            return;
+          }
           const event = navigation.emit({
             type: 'tabPress',
             target: route.key,
@@ -44,11 +54,18 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
           <Touchable
             key={route.key}
             role="tab"
-            label={t(`tabs.${name}`)}
+            label={isLocked ? t('tabs.locked', {tab: title}) : title}
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}>
-            <Icon name={TAB_ICONS[name]} color={color} />
+            <View>
+              <Icon name={TAB_ICONS[name]} color={color} />
+              {isLocked && (
+                <View style={styles.lock}>
+                  <Icon name="lock" size={11} color={color} />
+                </View>
+              )}
+            </View>
             <AppText
               variant="caption"
               weight={isSelected ? 'semibold' : 'medium'}
@@ -56,7 +73,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               numberOfLines={1}
               allowFontScaling={false}
               style={styles.label}>
-              {t(`tabs.${name}`)}
+              {title}
             </AppText>
           </Touchable>
         );
@@ -78,5 +95,6 @@ const useStyles = defineStyles(colors => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
+  lock: {position: 'absolute', top: -3, right: -11},
   label: {fontSize: 10, letterSpacing: -0.1},
 }));

@@ -3,6 +3,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {marketApi} from '../api/marketApi';
 import {alertsSlice} from './alerts/alertsSlice';
 import {calculatorSlice} from './calculatorSlice';
+import {entitlementSlice} from './entitlement/entitlementSlice';
 import {portfolioSlice} from './portfolio/portfolioSlice';
 import {settingsSlice} from './settingsSlice';
 import {toastSlice} from './toastSlice';
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices(
   marketApi,
   alertsSlice,
   calculatorSlice,
+  entitlementSlice,
   portfolioSlice,
   settingsSlice,
   toastSlice,

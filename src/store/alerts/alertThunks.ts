@@ -25,10 +25,11 @@ export function loadAlerts(): AsyncThunk {
 export function saveAlert(target: AlertTarget, id = uuid.v4()): AsyncThunk {
   return async (_dispatch, getState, {services}) => {
     const saved = createAlert(id, target, selectAlertMarket(getState()).quote);
-    await updateStoredAlerts(services.files, alerts => [
-      ...alerts.filter(alert => alert.id !== id),
-      saved,
-    ]);
+    await updateStoredAlerts(services.files, alerts =>
+      alerts.some(alert => alert.id === id)
+        ? alerts.map(alert => (alert.id === id ? saved : alert))
+        : [...alerts, saved],
+    );
   };
 }
 
