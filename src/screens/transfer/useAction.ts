@@ -1,0 +1,42 @@
+import {useState} from 'react';
+
+import {useServices} from '../../context/ServicesContext';
+
+interface Action {
+  isBusy: boolean;
+  /** The message for the last failure; cleared when an operation starts. */
+  errorMessage: string | undefined;
+  /** Runs `operation`, unless another one is still running. */
+  runAction(operation: () => Promise<void>): Promise<void>;
+  clearError(): void;
+}
+
+/** Tracks the progress and the failure of a control's asynchronous work. */
+export function useAction(describeError: (error: unknown) => string): Action {
+  const {haptics} = useServices();
+  const [isBusy, setIsBusy] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function runAction(operation: () => Promise<void>): Promise<void> {
+    if (isBusy) {
+      return;
+    }
+    setIsBusy(true);
+    setErrorMessage(undefined);
+    try {
+      await operation();
+    } catch (error) {
+      haptics.playEffect('error');
+      setErrorMessage(describeError(error));
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  return {
+    isBusy,
+    errorMessage,
+    runAction,
+    clearError: () => setErrorMessage(undefined),
+  };
+}
