@@ -1,0 +1,23 @@
+import LinearGradient from 'react-native-linear-gradient';
+
+import type {GradientProps} from '../../services/nativeViews';
+
+const START_POINT = {x: 0, y: 0};
+
+const END_POINTS = {
+  vertical: {x: 0, y: 1},
+  horizontal: {x: 1, y: 0},
+  diagonal: {x: 1, y: 1},
+};
+
+export function Gradient({colors, direction, style, children}: GradientProps) {
+  return (
+    <LinearGradient
+      colors={[...colors]}
+      start={START_POINT}
+      end={END_POINTS[direction]}
+      style={style}>
+      {children}
+    </LinearGradient>
+  );
+}
