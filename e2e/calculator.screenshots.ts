@@ -42,7 +42,7 @@ test('calculator scrap in yen', async ({app, page}) => {
   await app.fillField('Value', '9000000000');
   await app.selectOption('Unit', 'Taels (HK)');
   await app.pressButton('Adjust, Off');
-  await app.chooseRadio('Buying scrap');
+  await app.chooseRadio('Scrap');
   await app.fillField('Payout', '85');
   await expect(page.getByText('Paying 85% of melt')).toBeVisible();
   await app.captureScreenshot('calculator-scrap');

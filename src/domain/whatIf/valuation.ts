@@ -3,6 +3,8 @@ import {solveAnnualReturn, YEAR_MS} from './annualReturn';
 import {type Backtest, INDEX_BASE} from './backtest';
 import type {Scenario} from './schedule';
 
+const SIGNIFICANT_DIGITS = 15;
+
 /** A backtest at the live price. Multiply by the amount to get money or units. */
 export interface Valuation {
   /** Final value ÷ amount. */
@@ -22,7 +24,10 @@ export function valueBacktest(
   livePoint: Candle,
   {startDay, today}: Pick<Scenario, 'startDay' | 'today'>,
 ): Valuation {
-  const growthFactor = unitsAtCloses * livePoint.c + liveShare;
+  // Floating-point error would otherwise show an unchanged price as a loss.
+  const growthFactor = Number(
+    (unitsAtCloses * livePoint.c + liveShare).toPrecision(SIGNIFICANT_DIGITS),
+  );
   return {
     growthFactor,
     unitsPerAmount: growthFactor / livePoint.c,

@@ -31,11 +31,11 @@ export const calculator = {
   adjust: {
     title: 'Adjust',
     kind: 'Adjustment',
-    kinds: {off: 'Off', selling: 'Selling', scrap: 'Buying scrap'},
+    kinds: {off: 'Off', selling: 'Selling', scrap: 'Scrap'},
     hints: {
       off: 'Add your premium, making charge and tax, or pay a share of melt for scrap.',
       selling: 'Each percentage is added to the sum before it.',
-      scrap: 'The share of the melt value that you pay.',
+      scrap: 'The share of the melt value that you pay for scrap.',
     },
     percentages: {
       premium: 'Local premium',

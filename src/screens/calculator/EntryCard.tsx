@@ -51,6 +51,7 @@ export function EntryCard({calculation}: EntryCardProps) {
           suffix={mode === 'valueToWeight' ? currency : undefined}
           value={text}
           onChangeText={changeText}
+          onBlur={calculation.finishTyping}
           errorMessage={errorMessage}
         />
         <SelectField

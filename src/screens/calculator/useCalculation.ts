@@ -24,6 +24,8 @@ interface Entry {
   text: string;
   /** The unrounded result of the other mode, until the user types. */
   exactValue?: number;
+  /** True once the field has lost focus with this text. */
+  isFinished?: boolean;
 }
 
 export interface Calculation {
@@ -33,6 +35,7 @@ export interface Calculation {
   appraisal: Appraisal | undefined;
   prefill: HoldingPrefill | undefined;
   changeText: (text: string) => void;
+  finishTyping: () => void;
   changeMode: (mode: CalculatorMode) => void;
 }
 
@@ -51,15 +54,22 @@ export function useCalculation(arePercentagesValid: boolean): Calculation {
 
   const isWeightTyped = entry.mode === 'weightToValue';
   const typed = readNumber(entry.text, isWeightTyped ? 'quantity' : 'price');
-  const value = typed.value && (entry.exactValue ?? typed.value);
+  const weightDecimals = getWeightDecimals(terms.unitType);
+  const totalDecimals = getCurrencyDecimals(currency);
+  // After a change of unit or currency, the hidden digits no longer apply.
+  const isExact =
+    entry.exactValue !== undefined &&
+    typed.value ===
+      roundToDecimals(
+        entry.exactValue,
+        isWeightTyped ? weightDecimals : totalDecimals,
+      );
+  const value = isExact ? entry.exactValue : typed.value;
   const appraise = isWeightTyped ? appraiseWeight : appraiseTotal;
   const appraisal =
     value && spotPrice && arePercentagesValid
       ? appraise(value, terms, spotPrice)
       : undefined;
-
-  const weightDecimals = getWeightDecimals(terms.unitType);
-  const totalDecimals = getCurrencyDecimals(currency);
   const quantity = isWeightTyped
     ? typed.value
     : appraisal && roundToDecimals(appraisal.weight, weightDecimals);
@@ -77,9 +87,10 @@ export function useCalculation(arePercentagesValid: boolean): Calculation {
   return {
     mode: entry.mode,
     text: entry.text,
-    errorMessage: INCOMPLETE_NUMBER.test(entry.text)
-      ? undefined
-      : typed.errorMessage,
+    errorMessage:
+      !entry.isFinished && INCOMPLETE_NUMBER.test(entry.text)
+        ? undefined
+        : typed.errorMessage,
     appraisal,
     prefill: quantity
       ? {
@@ -91,6 +102,7 @@ export function useCalculation(arePercentagesValid: boolean): Calculation {
         }
       : undefined,
     changeText: text => setEntry({mode: entry.mode, text}),
+    finishTyping: () => setEntry(current => ({...current, isFinished: true})),
     changeMode,
   };
 }

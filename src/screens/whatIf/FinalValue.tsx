@@ -55,7 +55,7 @@ export function FinalValue({valuation, amount, isEstimated}: FinalValueProps) {
 }
 
 const styles = StyleSheet.create({
-  section: {marginTop: SPACING.lg, marginBottom: SPACING.xs},
+  section: {marginTop: SPACING.lg, marginBottom: SPACING.sm},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

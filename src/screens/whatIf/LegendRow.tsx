@@ -32,29 +32,29 @@ export function LegendRow({outcome, amount}: LegendRowProps) {
 
   return (
     <View accessible testID={`legend-${symbol}`} style={styles.row}>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.wrapping]}>
         <View style={[styles.swatch, {backgroundColor: swatchColor}]} />
         <AppText
           variant="label"
           weight="semibold"
           color={error ? 'secondary' : 'text'}
-          style={styles.fill}>
+          style={styles.name}>
           {t(`assets.${symbol}`)}
         </AppText>
         {valuation && (
-          <>
-            <AmountText variant="label" maxWidthRatio={0.32}>
+          <View style={styles.line}>
+            <AmountText variant="label" maxWidthRatio={0.46}>
               {formatMoney(amount && amount * valuation.growthFactor, currency)}
             </AmountText>
             <AmountText
               variant="label"
               align="right"
               color={getSignColor(valuation.growthFactor - 1)}
-              maxWidthRatio={0.21}
+              maxWidthRatio={0.28}
               style={styles.percent}>
               {formatPercent(valuation.growthFactor - 1, PERCENT_FORMAT)}
             </AmountText>
-          </>
+          </View>
         )}
         {error && (
           <AppText variant="label" color="secondary">
@@ -81,9 +81,12 @@ export function LegendRow({outcome, amount}: LegendRowProps) {
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
-  line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  line: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm},
+  // Long figures move below the name together.
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  name: {flexGrow: 1},
   notes: {marginLeft: SWATCH_SIZE + SPACING.sm},
   swatch: {width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: RADIUS.pill},
   fill: {flex: 1},
-  percent: {minWidth: '23%'},
+  percent: {minWidth: 72},
 });
