@@ -1,4 +1,5 @@
 import type {FileService} from '../../services/FileService';
+import {createSerialQueue} from './serialQueue';
 
 export interface DocumentFormat<T> {
   /** File name prefix: generations are `<name>.<generation>.json`. */
@@ -26,6 +27,8 @@ export interface DocumentStore<T> {
 
 const DIRECTORY = 'documents';
 
+type Extension = 'json' | 'tmp' | 'archived';
+
 function decodeDocument<T>(
   text: string,
   format: DocumentFormat<T>,
@@ -47,18 +50,14 @@ export function createDocumentStore<T>(
   files: FileService,
   format: DocumentFormat<T>,
 ): DocumentStore<T> {
-  const temporaryName = `${format.name}.tmp`;
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
   let isWritable = false;
   let validGeneration = 0;
 
-  function enqueue<R>(operation: () => Promise<R>): Promise<R> {
-    const result = queue.then(operation);
-    queue = result.catch(() => undefined);
-    return result;
-  }
-
-  function getFileName(generation: number, extension = 'json'): string {
+  function getFileName(
+    generation: number,
+    extension: Extension = 'json',
+  ): string {
     return `${format.name}.${generation}.${extension}`;
   }
 
@@ -67,10 +66,11 @@ export function createDocumentStore<T>(
     return names.filter(name => name.startsWith(`${format.name}.`));
   }
 
-  /** Returns the generations of the files that match `pattern`, newest first. */
+  /** Returns the numbers of the files with `extension`, highest first. */
   async function listGenerations(
-    pattern = /\.(\d+)\.json$/,
+    extension: Extension = 'json',
   ): Promise<number[]> {
+    const pattern = new RegExp(`\\.(\\d+)\\.${extension}$`);
     return (await listOwnFiles())
       .flatMap(name => pattern.exec(name)?.[1] ?? [])
       .map(Number)
@@ -78,9 +78,10 @@ export function createDocumentStore<T>(
   }
 
   async function archiveAfter(lastKeptGeneration: number): Promise<void> {
-    for (const generation of await listGenerations()) {
+    // The newest file goes last, so a failure cannot expose an older one.
+    for (const generation of (await listGenerations()).reverse()) {
       if (generation > lastKeptGeneration) {
-        const [lastArchive = 0] = await listGenerations(/\.(\d+)\.archived$/);
+        const [lastArchive = 0] = await listGenerations('archived');
         await files.moveFile(
           DIRECTORY,
           getFileName(generation),
@@ -91,9 +92,10 @@ export function createDocumentStore<T>(
   }
 
   async function readNewestValid(): Promise<LoadResult<T>> {
-    const generations = await listGenerations();
+    const uncommitted = await listGenerations('tmp');
+    let hasInvalidFile = false;
     validGeneration = 0;
-    for (const generation of generations) {
+    for (const generation of await listGenerations()) {
       const text = await files.readFile(DIRECTORY, getFileName(generation));
       const result = decodeDocument(text, format);
       if (result.status === 'newerVersion') {
@@ -101,11 +103,12 @@ export function createDocumentStore<T>(
       }
       if (result.status === 'loaded') {
         validGeneration = generation;
-        const isNewest = generation === generations[0];
-        return {...result, status: isNewest ? 'loaded' : 'recovered'};
+        return {...result, status: hasInvalidFile ? 'recovered' : 'loaded'};
       }
+      // A partial file beside its temporary file is a save that never completed.
+      hasInvalidFile ||= !uncommitted.includes(generation);
     }
-    return {status: generations.length === 0 ? 'empty' : 'unreadable'};
+    return {status: hasInvalidFile ? 'unreadable' : 'empty'};
   }
 
   async function verifyFile(name: string, expected: string): Promise<void> {
@@ -114,7 +117,12 @@ export function createDocumentStore<T>(
     }
   }
 
-  async function writeGeneration(name: string, text: string): Promise<void> {
+  async function writeGeneration(
+    generation: number,
+    text: string,
+  ): Promise<void> {
+    const name = getFileName(generation);
+    const temporaryName = getFileName(generation, 'tmp');
     await files.writeFile(DIRECTORY, temporaryName, text);
     await verifyFile(temporaryName, text);
     try {
@@ -127,10 +135,14 @@ export function createDocumentStore<T>(
     }
   }
 
-  async function deleteGenerationsBefore(oldestKept: number): Promise<void> {
-    for (const generation of await listGenerations()) {
-      if (generation < oldestKept) {
-        await files.deleteFile(DIRECTORY, getFileName(generation));
+  /** Keeps the current generation, the previous one and the archives. */
+  async function deleteObsoleteFiles(): Promise<void> {
+    const keptNames = [validGeneration, validGeneration - 1].map(generation =>
+      getFileName(generation),
+    );
+    for (const name of await listOwnFiles()) {
+      if (/\.\d+\.(json|tmp)$/.test(name) && !keptNames.includes(name)) {
+        await files.deleteFile(DIRECTORY, name);
       }
     }
   }
@@ -154,12 +166,10 @@ export function createDocumentStore<T>(
         }
         await archiveAfter(validGeneration);
         const text = JSON.stringify({version: format.version, data});
-        await writeGeneration(getFileName(validGeneration + 1), text);
+        await writeGeneration(validGeneration + 1, text);
         validGeneration += 1;
         // The data is stored; the next save retries a failed clean-up.
-        await deleteGenerationsBefore(validGeneration - 1).catch(
-          () => undefined,
-        );
+        await deleteObsoleteFiles().catch(() => undefined);
       }),
 
     archiveAll: () =>
@@ -172,7 +182,8 @@ export function createDocumentStore<T>(
     deleteAll: () =>
       enqueue(async () => {
         // The current generation goes last, so a failure cannot expose an older one.
-        const currentName = getFileName(validGeneration);
+        const [newestGeneration = 0] = await listGenerations();
+        const currentName = getFileName(validGeneration || newestGeneration);
         const names = await listOwnFiles();
         names.sort(
           (left, right) =>

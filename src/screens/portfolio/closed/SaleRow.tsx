@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+
+import {useFormatter} from '../../../context/FormatterContext';
+import type {CurrencyCode} from '../../../domain/currency';
+import type {ClosedPosition} from '../../../domain/portfolio/sales';
+import {getGainColor, useAmountFormatter} from '../hooks/useAmountFormatter';
+import {useEstimatedLabel} from '../hooks/useEstimatedLabel';
+import {LotRow} from '../shared/LotRow';
+
+interface SaleRowProps {
+  position: ClosedPosition;
+  currency: CurrencyCode;
+  onPress: () => void;
+}
+
+export function SaleRow({
+  position: {sale, gain, runningGain},
+  currency,
+  onPress,
+}: SaleRowProps) {
+  const {t} = useTranslation('portfolio');
+  const {formatDate} = useFormatter();
+  const {formatGain, formatUnits, formatUnitPrice, joinSpokenLabel} =
+    useAmountFormatter();
+  const markEstimated = useEstimatedLabel();
+  const title = formatUnits(sale.unitType, sale.quantity);
+  const subtitle = markEstimated(
+    `${formatDate(sale.soldAt)} · ${formatUnitPrice(sale)}`,
+    gain,
+  );
+  const amount = formatGain(gain?.amount, currency);
+  const detail = t('closed.runningTotal', {
+    amount: formatGain(runningGain?.amount, currency),
+  });
+
+  return (
+    <LotRow
+      unitType={sale.unitType}
+      title={title}
+      subtitle={subtitle}
+      amount={amount}
+      amountColor={getGainColor(gain?.amount, currency)}
+      detail={detail}
+      detailColor="secondary"
+      label={joinSpokenLabel([title, subtitle, amount, detail])}
+      onPress={onPress}
+    />
+  );
+}

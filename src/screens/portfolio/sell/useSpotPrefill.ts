@@ -1,0 +1,47 @@
+import {useEffect, useState} from 'react';
+import {useForm} from 'react-final-form';
+
+import {useFormatter} from '../../../context/FormatterContext';
+import {type CurrencyCode, getCurrencyDecimals} from '../../../domain/currency';
+import {getMeanOuncesPerUnit} from '../../../domain/portfolio/spotOnDate';
+import {GOLD_SYMBOL} from '../../../domain/quote';
+import {useQuote} from '../../../hooks/useMarketData';
+import {useSpotOnDate} from '../hooks/useSpotOnDate';
+import type {SaleDraft, SaleValues} from './saleForm';
+
+/** Returns the first quote, so that a price cannot change as it is confirmed. */
+function useOpeningPrice(): number | undefined {
+  const livePrice = useQuote(GOLD_SYMBOL)?.price;
+  const [openingPrice, setOpeningPrice] = useState(livePrice);
+  if (openingPrice === undefined && livePrice !== undefined) {
+    setOpeningPrice(livePrice);
+  }
+  return openingPrice;
+}
+
+/** Keeps `price` at the spot value of one unit, until the user types a price. */
+export function useSpotPrefill(
+  {soldAt, isPriceTyped}: SaleValues,
+  {consumedLots, eligibleLots, errors}: SaleDraft,
+  currency: CurrencyCode,
+): void {
+  const form = useForm<SaleValues>();
+  const {formatInput} = useFormatter();
+  const spotPrice = useSpotOnDate(soldAt, currency, useOpeningPrice());
+  const lots =
+    consumedLots ??
+    eligibleLots.map(holding => ({holding, qty: holding.remainingQty}));
+  const priceText =
+    spotPrice === undefined || lots.length === 0 || errors.karat
+      ? ''
+      : formatInput(
+          spotPrice * getMeanOuncesPerUnit(lots),
+          getCurrencyDecimals(currency),
+        );
+
+  useEffect(() => {
+    if (!isPriceTyped) {
+      form.change('price', priceText);
+    }
+  }, [form, isPriceTyped, priceText]);
+}
