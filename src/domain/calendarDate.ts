@@ -32,7 +32,8 @@ export function toLocalNoon(date: IsoDate): Date {
 export function isIsoDate(text: string): boolean {
   const timestamp = toUtcMidnight(text);
   return (
-    /^\d{4}-\d{2}-\d{2}$/.test(text) &&
+    // Hermes parses an out-of-range month by rolling the year over.
+    /^\d{4}-(0[1-9]|1[0-2])-\d{2}$/.test(text) &&
     !Number.isNaN(timestamp) &&
     new Date(timestamp).getUTCDate() === Number(text.slice(8))
   );

@@ -63,7 +63,8 @@ export function parseNumberInput(
   if (input.length > MAX_TEXT_LENGTH) {
     return {error: 'invalid'};
   }
-  const text = normalizeText(input);
+  // An import reads thousands of numbers, and most need no normalization.
+  const text = /^[\d.,]+$/.test(input) ? input : normalizeText(input);
   const decimalIndex = findDecimalIndex(text, separator);
   const integerText = decimalIndex < 0 ? text : text.slice(0, decimalIndex);
   const fractionText = decimalIndex < 0 ? '' : text.slice(decimalIndex + 1);
