@@ -1,8 +1,8 @@
 import {defineConfig} from '@playwright/test';
 
 import {findChromium} from './e2e/support/findChromium';
+import {API_PORT, PREVIEW_PORT} from './e2e/support/ports';
 
-const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 5273);
 const VITE_OPTIONS = `--config dev/preview/vite.config.mts --outDir ../../build/preview-${PREVIEW_PORT} --logLevel warn`;
 
 const PHONE = {width: 390, height: 844};
@@ -47,6 +47,7 @@ export default defineConfig({
   webServer: {
     command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT}`,
     port: PREVIEW_PORT,
+    env: {API_URL: `http://127.0.0.1:${API_PORT}`},
     timeout: 180_000,
   },
 });
