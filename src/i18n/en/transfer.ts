@@ -141,6 +141,8 @@ export const transfer = {
       invalid: 'Not a date. Write it like 2024-03-15.',
       future: 'The date cannot be in the future.',
       tooEarly: 'The date cannot be before 1970.',
+      serialNumber:
+        'This date was saved as a number. Format the column as dates and save again.',
       mixedOrders:
         'This can be read two ways, because the file has both day-first and month-first dates. Write it like 2024-03-15.',
     },

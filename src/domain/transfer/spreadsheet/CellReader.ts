@@ -15,7 +15,7 @@ import {getCellText, type Row, type Table} from './table';
 
 export type CellErrorCode =
   | `number.${NumberError}`
-  | `date.${DateError | 'mixedOrders'}`
+  | `date.${DateError | 'mixedOrders' | 'serialNumber'}`
   | 'empty'
   | 'extraCells'
   | 'unknownUnit'

@@ -3,24 +3,33 @@ import {getCellText, type Table} from './table';
 
 export interface LabelledNumber {
   digits: string;
+  /** The `+03` of `1.8E+03`; empty when there is none. */
+  exponent: string;
   /** The unit or currency beside the digits; empty when there is none. */
   label: string;
 }
 
 const MAX_CELL_LENGTH = 60;
 const LABELLED_NUMBER =
-  /^((?:(?:rs|s?fr)\.|[^\d.,()−–-])*)([.,]?\d(?:[\d.,\s'’]*\d)?)([^\d()−–-]*)$/i;
+  /^((?:(?:rs|s?fr)\.|[^\d.,()−–-])*)([.,]?\d(?:[\d.,\s'’]*\d)?)(?:e([+-]\d{1,2}))?([^\d()−–-]*)$/i;
 
 /** Ends a whole amount in India (`500/-`) and Switzerland (`500.–`). */
 const WHOLE_AMOUNT_MARK = /[/.,][–-]$/;
 
 /** Splits `€ 1.800,50` or `10 g`. Returns undefined for any other text. */
 export function splitNumberCell(text: string): LabelledNumber | undefined {
+  if (text.length > MAX_CELL_LENGTH) {
+    return undefined;
+  }
   const match =
-    text.length <= MAX_CELL_LENGTH &&
-    LABELLED_NUMBER.exec(text.replace(WHOLE_AMOUNT_MARK, ''));
+    LABELLED_NUMBER.exec(text) ??
+    LABELLED_NUMBER.exec(text.normalize('NFKC').replace(WHOLE_AMOUNT_MARK, ''));
   return match
-    ? {digits: match[2], label: (match[1] + match[3]).trim()}
+    ? {
+        digits: match[2],
+        exponent: match[3] ?? '',
+        label: (match[1] + match[4]).trim(),
+      }
     : undefined;
 }
 

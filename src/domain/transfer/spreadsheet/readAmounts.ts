@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import {CURRENCY_CODES, type CurrencyCode} from '../../currency';
 import {
   type DecimalSeparator,
@@ -70,15 +72,24 @@ function readNumber(
   if (!cell) {
     return reader.reportError(text ? 'number.invalid' : 'empty', column);
   }
-  const separator = resolveSeparator(reader, column, cell.digits);
+  const {digits, exponent, label} = cell;
+  // A mantissa has no grouping.
+  const mantissaSeparator = digits.includes(',') ? ',' : '.';
+  const separator = exponent
+    ? mantissaSeparator
+    : resolveSeparator(reader, column, digits);
   if (!separator) {
     return undefined;
   }
   // `price` has the widest range and allows 0; callers narrow it.
-  const {value, error} = parseNumberInput(cell.digits, 'price', separator);
-  return error
-    ? reader.reportError(`number.${error}`, column)
-    : {value, label: cell.label};
+  const {value, error} = parseNumberInput(digits, 'price', separator);
+  if (error) {
+    return reader.reportError(`number.${error}`, column);
+  }
+  return {
+    value: exponent ? new Big(value).times(`1e${exponent}`).toNumber() : value,
+    label,
+  };
 }
 
 /** Reads a purchased or remaining quantity. Only the latter may be 0. */

@@ -19,6 +19,8 @@ export interface ImportedRow {
 }
 
 const NOTE_SEPARATOR = ' · ';
+/** A spreadsheet's day count, whose epoch (1900 or 1904) the file does not give. */
+const DATE_SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const SALE_WORDS = /\b(sell|sold|sale|closed)\b/i;
 const GOLD_WORDS = /gold|^x?au$/i;
 const OTHER_METAL_WORDS = /\b(silver|platinum|palladium)\b/i;
@@ -127,7 +129,10 @@ function readDate(reader: CellReader): IsoDate | undefined {
   const text = reader.getText(column);
   const dates = reader.parseOnce(listPossibleDates, text);
   if (dates.length === 0) {
-    return reader.reportError(text ? 'date.invalid' : 'empty', column);
+    const code = DATE_SERIAL_NUMBER.test(text)
+      ? 'date.serialNumber'
+      : 'date.invalid';
+    return reader.reportError(text ? code : 'empty', column);
   }
   const date = dates.length === 1 ? dates[0] : resolveDate(reader, text);
   const error = date && validateDate(date, reader.options.today);

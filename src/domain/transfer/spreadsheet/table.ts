@@ -74,9 +74,27 @@ function isDecoration(row: Row, columns: Columns): boolean {
     return false;
   }
   const texts = row.cells.map(cell => cell.trim()).filter(Boolean);
-  return (
-    TOTAL_LABEL.test(texts[0]) ||
-    (texts.length === 1 && !/^[\d\s.,/-]+$/.test(texts[0]))
+  const isCaption =
+    texts.length === 1
+      ? /[a-z]/i.test(texts[0])
+      : texts.every(text => !/\d/.test(text));
+  return isCaption || TOTAL_LABEL.test(texts[0]);
+}
+
+/**
+ * Some programs end every row but the header with a delimiter. An unquoted
+ * `1,800` looks the same, except that its last digits land in a text column.
+ */
+function hasTrailingDelimiter(rows: Row[], headers: string[]): boolean {
+  const textIndexes = headers.flatMap((header, index) =>
+    index > 0 && (parseHeader(header)?.field ?? 'note') === 'note' ? index : [],
+  );
+  return rows.every(
+    ({cells}) =>
+      cells[headers.length]?.trim() === '' &&
+      !textIndexes.some(
+        index => /\d$/.test(cells[index - 1]) && /^\d/.test(cells[index]),
+      ),
   );
 }
 
@@ -114,27 +132,21 @@ export function parseTable(csvText: string): Table {
 
   const rows: Row[] = [];
   const skippedRowNumbers: number[] = [];
-  let minCellCount = Infinity;
   for (const row of bodyRows) {
     if (isDecoration(row, columns)) {
       skippedRowNumbers.push(row.rowNumber);
     } else {
       rows.push(row);
-      minCellCount = Math.min(minCellCount, row.cells.length);
     }
   }
   if (rows.length === 0) {
     throw new ImportError('noRows');
   }
 
-  // Some programs end every row but the header with a delimiter.
-  const hasTrailingDelimiter =
-    minCellCount > headers.length &&
-    rows.every(row => row.cells[headers.length].trim() === '');
   return {
     columns,
     ignoredHeaders: headers.filter(header => header && !parseHeader(header)),
-    maxCellCount: headers.length + Number(hasTrailingDelimiter),
+    maxCellCount: headers.length + Number(hasTrailingDelimiter(rows, headers)),
     rows,
     skippedRowNumbers,
   };
