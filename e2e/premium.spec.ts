@@ -16,7 +16,7 @@ test('acceptance 8: a purchase unlocks What-If without a restart', async ({
     'aria-selected',
     'true',
   );
-  await expect(app.getControl('textbox', /^Amount/)).toBeVisible();
+  await expect(app.getControl('textbox', /^If I had put/)).toBeVisible();
 });
 
 test('a purchase survives a relaunch', async ({app, page}) => {

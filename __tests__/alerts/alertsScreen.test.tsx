@@ -29,7 +29,7 @@ it('saves in the display currency, with the direction of the price', async () =>
   await addAlert('1,750.50');
 
   expect(
-    screen.getByRole('button', {name: /^€1,750.50, Or below, per troy oz/}),
+    screen.getByRole('button', {name: /^€1,750.50, Below · per troy oz/}),
   ).toBeOnTheScreen();
 });
 
@@ -107,7 +107,7 @@ it('links to the system settings after permission is refused', async () => {
 });
 
 it('hides the permission notice once permission is granted', async () => {
-  const {services} = createTestEnvironment();
+  const {services} = await createAlertEnvironment();
   services.push.permission = 'denied';
   await openAlerts(services);
   services.push.permission = 'granted';

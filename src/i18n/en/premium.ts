@@ -73,7 +73,7 @@ export const premium = {
   locked: {
     title: 'This is part of Premium',
     message:
-      'Anything you saved is still on this phone, and you can export it from Settings at any time.',
+      'Anything you saved is still on this phone. You can export it from Settings.',
     seePlans: 'See plans',
   },
 } as const;

@@ -126,7 +126,7 @@ export function AlertSheet({alert, onClose}: AlertSheetProps) {
           })}
           hint={
             form.currentPrice === undefined
-              ? t('form.noPrice')
+              ? t('priceUnavailable')
               : t('form.hint', {
                   price: formatMoney(form.currentPrice, currency),
                 })

@@ -19,7 +19,7 @@ export function CurrentPriceCard() {
   const {formatMoney} = useFormatter();
   const settings = useAppSelector(selectSettings);
   const market = useAppSelector(selectAlertMarket);
-  const isLoading = usePriceStatus() === 'loading';
+  const status = usePriceStatus();
   const isStale = !useIsQuoteFresh(market.quote) && market.quote !== undefined;
   const unit = t(`common:priceUnits.${settings.priceUnit}.short`);
 
@@ -31,9 +31,13 @@ export function CurrentPriceCard() {
           {t(isStale ? 'lastPrice' : 'currentPrice')} · {t('perUnit', {unit})}
         </AppText>
       </View>
-      {isLoading ? (
+      {status === 'loading' && (
         <Skeleton height={TEXT_VARIANTS.title.lineHeight} width={140} />
-      ) : (
+      )}
+      {status === 'error' && (
+        <AppText variant="label">{t('priceUnavailable')}</AppText>
+      )}
+      {status === 'ready' && (
         <AmountText variant="title" weight="bold">
           {formatMoney(getAlertPrice(settings, market), settings.currency)}
         </AmountText>

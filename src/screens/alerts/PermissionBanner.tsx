@@ -11,14 +11,17 @@ import {
 import {requestPushPermission} from '../../store/alerts/alertThunks';
 import {toastShown} from '../../store/toastSlice';
 
-/** Explains missing notification permission. The first alert triggers the prompt. */
+/**
+ * Explains missing notification permission. Hidden until the first alert has
+ * triggered the prompt, because Android reports `denied` before it is asked.
+ */
 export function PermissionBanner() {
   const {t} = useTranslation('alerts');
   const dispatch = useAppDispatch();
   const {push} = useServices();
   const permission = useAppSelector(selectPushPermission);
   const hasAlerts = useAppSelector(selectAlerts).length > 0;
-  const canPrompt = permission === 'undetermined' && hasAlerts;
+  const canPrompt = permission === 'undetermined';
 
   function openSystemSettings() {
     push.openSystemSettings().catch(() => {
@@ -28,7 +31,7 @@ export function PermissionBanner() {
     });
   }
 
-  if (permission !== 'denied' && !canPrompt) {
+  if (!hasAlerts || (permission !== 'denied' && !canPrompt)) {
     return null;
   }
   return (

@@ -146,11 +146,10 @@ const useStyles = defineStyles(colors => ({
   brand: {flex: 1, textTransform: 'uppercase', letterSpacing: 0.8},
   content: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  headline: {fontSize: 32, lineHeight: 38, letterSpacing: -0.8},
+  headline: {fontSize: 36, lineHeight: 42, letterSpacing: -0.8},
   unavailable: {padding: 0},
 }));

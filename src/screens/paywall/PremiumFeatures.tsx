@@ -33,7 +33,7 @@ export function PremiumFeatures() {
 }
 
 const styles = StyleSheet.create({
-  list: {gap: SPACING.md},
+  list: {flexGrow: 1, justifyContent: 'space-evenly', gap: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   texts: {flex: 1},
 });
