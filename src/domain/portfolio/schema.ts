@@ -126,8 +126,12 @@ function checkLots(
   const soldQuantities = new Map<string, number[]>();
 
   sales.forEach((sale, saleIndex) => {
+    const consumedIds = new Set<string>();
     sale.lots.forEach(({holdingId, qty}, lotIndex) => {
-      const problem = findLotProblem(sale, holdingsById.get(holdingId));
+      const problem = consumedIds.has(holdingId)
+        ? `Duplicate holdingId ${holdingId}`
+        : findLotProblem(sale, holdingsById.get(holdingId));
+      consumedIds.add(holdingId);
       if (problem) {
         const path = ['sales', saleIndex, 'lots', lotIndex, 'holdingId'];
         reportIssue(path, problem);
