@@ -9,6 +9,7 @@ import {useAppDispatch} from './src/hooks/storeHooks';
 import {useMarketPolling} from './src/hooks/useMarketPolling';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {PushBanner} from './src/screens/alerts/PushBanner';
+import {CrashBoundary} from './src/screens/crash/CrashBoundary';
 import type {AppServices} from './src/services/AppServices';
 import {watchAlerts} from './src/store/alerts/watchAlerts';
 import {createAppStore} from './src/store/createAppStore';
@@ -45,7 +46,9 @@ function AppRoot() {
     <View style={styles.root}>
       {isLaunched && (
         <>
-          <RootNavigator />
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
           <MarketPoller />
           <PushBanner />
           <ToastHost />
