@@ -130,7 +130,6 @@ export const transfer = {
   },
   cellErrors: {
     number: {
-      required: 'Enter a number.',
       invalid: 'Use a positive number, like 12.5.',
       ambiguous:
         'This can be read two ways, because the file has both decimal points and decimal commas. Use one kind throughout.',

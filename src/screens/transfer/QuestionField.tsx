@@ -4,9 +4,8 @@ import {SelectField} from '../../components/fields/SelectField';
 import type {Option} from '../../components/OptionSheet';
 import {useFormatter} from '../../context/FormatterContext';
 import {getFinenessLabel} from '../../domain/karat';
-import {parseNumberInput} from '../../domain/numberInput';
-import {readDateCell} from '../../domain/transfer/spreadsheet/dateCells';
-import {splitNumberCell} from '../../domain/transfer/spreadsheet/numberCells';
+import {parseDateCell} from '../../domain/transfer/spreadsheet/dateCells';
+import {parseNumberCell} from '../../domain/transfer/spreadsheet/numberCells';
 import type {
   Answers,
   AnswerTypes,
@@ -23,20 +22,19 @@ function useOptions(question: Question): Option<Answer>[] {
 
   switch (question.kind) {
     case 'decimalSeparator': {
-      const digits = splitNumberCell(question.text)?.digits ?? '';
+      const cell = parseNumberCell(question.text);
       return question.options.map(separator => {
-        const {value = 0} = parseNumberInput(digits, 'price', separator);
-        const number = formatInput(value, 1);
-        const label = digits.includes(separator)
+        const number = formatInput(cell?.values[separator] ?? 0, 1);
+        const label = cell?.digits.includes(separator)
           ? t('questions.about', {number})
           : number;
         return {value: separator, label};
       });
     }
     case 'dateOrder': {
-      const readings = readDateCell(question.text);
+      const cell = parseDateCell(question.text);
       return question.options.flatMap(order => {
-        const date = readings[order];
+        const date = cell?.readings[order];
         const detail = t(`questions.orders.${order}`);
         return date ? {value: order, label: formatDate(date), detail} : [];
       });

@@ -1,9 +1,9 @@
-import type {DateError, IsoDate} from '../../calendarDate';
+import {type DateError, type IsoDate, validateDate} from '../../calendarDate';
 import type {CurrencyCode} from '../../currency';
 import type {DecimalSeparator, NumberError} from '../../numberInput';
 import type {Column} from './columns';
-import {type DateOrder, findDateOrders, readDateCell} from './dateCells';
-import {findProvenSeparators} from './numberCells';
+import {DATE_ORDERS, type DateOrder, parseDateCell} from './dateCells';
+import {DECIMAL_SEPARATORS, parseNumberCell} from './numberCells';
 import type {
   Answers,
   AnswerTypes,
@@ -14,7 +14,7 @@ import type {
 import {getCellText, type Row, type Table} from './table';
 
 export type CellErrorCode =
-  | `number.${NumberError}`
+  | `number.${Exclude<NumberError, 'required'>}`
   | `date.${DateError | 'mixedOrders' | 'serialNumber'}`
   | 'empty'
   | 'extraCells'
@@ -46,6 +46,14 @@ export interface ReadOptions {
   answers: Answers;
 }
 
+const NUMBER_FIELDS = [
+  'quantity',
+  'remaining',
+  'unitPrice',
+  'totalPrice',
+  'price',
+] as const;
+
 /** One pass over a table: the current row, and the errors and questions so far. */
 export class CellReader {
   readonly errors: CellError[] = [];
@@ -74,9 +82,10 @@ export class CellReader {
       cache = new Map();
       this.caches.set(parse, cache);
     }
-    const value = cache.get(text) ?? parse(text);
-    cache.set(text, value);
-    return value;
+    if (!cache.has(text)) {
+      cache.set(text, parse(text));
+    }
+    return cache.get(text) as T;
   }
 
   reportError(code: CellErrorCode, column?: Column): undefined {
@@ -103,18 +112,35 @@ export class CellReader {
     return this.options.answers[kind];
   }
 
+  readonly findDateError = (date: IsoDate): DateError | undefined =>
+    validateDate(date, this.options.today);
+
+  /** Returns every decimal separator that some number of the table proves. */
   getProvenSeparators(): DecimalSeparator[] {
-    this.provenSeparators ??= findProvenSeparators(this.table);
+    if (!this.provenSeparators) {
+      const cells = NUMBER_FIELDS.flatMap(field =>
+        this.parseColumn(parseNumberCell, this.table.columns[field]),
+      );
+      this.provenSeparators = DECIMAL_SEPARATORS.filter(separator =>
+        cells.some(cell => cell?.provenSeparator === separator),
+      );
+    }
     return this.provenSeparators;
   }
 
+  /** Returns the orders under which every date is valid; none for a mixed table. */
   getDateOrders(): DateOrder[] {
-    const {rows, columns} = this.table;
-    this.dateOrders ??= findDateOrders(
-      rows.map(row =>
-        this.parseOnce(readDateCell, getCellText(row, columns.date)),
-      ),
-    );
+    if (!this.dateOrders) {
+      const cells = this.parseColumn(parseDateCell, this.table.columns.date);
+      this.dateOrders = DATE_ORDERS.filter(order =>
+        cells.every(cell => !cell || cell.readings[order]),
+      );
+    }
     return this.dateOrders;
+  }
+
+  private parseColumn<T>(parse: (text: string) => T, column?: Column): T[] {
+    const rows = column ? this.table.rows : [];
+    return rows.map(row => this.parseOnce(parse, getCellText(row, column)));
   }
 }

@@ -7,6 +7,12 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** The date that a cell means under each order in which it is valid. */
 export type DateReadings = Partial<Record<DateOrder, IsoDate>>;
 
+export interface DateCell {
+  readings: DateReadings;
+  /** Set when every valid order gives the same date. */
+  onlyDate?: IsoDate;
+}
+
 const MONTH_NAMES = [
   'january',
   'february',
@@ -49,8 +55,7 @@ function findMonthNumber(name: string): number {
   return MONTH_NAMES.findIndex(isMatch) + 1;
 }
 
-/** Returns the possible meanings of a date cell; none when it is not a date. */
-export function readDateCell(text: string): DateReadings {
+function listReadings(text: string): DateReadings {
   const parts = text
     .slice(0, MAX_CELL_LENGTH)
     .toLowerCase()
@@ -82,8 +87,13 @@ export function readDateCell(text: string): DateReadings {
   };
 }
 
-/** Returns the orders under which every date is valid; none for a mixed file. */
-export function findDateOrders(cells: DateReadings[]): DateOrder[] {
-  const dates = cells.filter(cell => DATE_ORDERS.some(order => cell[order]));
-  return DATE_ORDERS.filter(order => dates.every(cell => cell[order]));
+/** Returns undefined when `text` is a date in no order. */
+export function parseDateCell(text: string): DateCell | undefined {
+  const readings = listReadings(text);
+  const dates = Object.values(readings).filter(Boolean);
+  if (dates.length === 0) {
+    return undefined;
+  }
+  const isUnique = dates.every(date => date === dates[0]);
+  return {readings, onlyDate: isUnique ? dates[0] : undefined};
 }

@@ -1,4 +1,3 @@
-import {type IsoDate, validateDate} from '../../calendarDate';
 import {KARATS, PURE_KARAT} from '../../karat';
 import {
   type HoldingInput,
@@ -8,9 +7,10 @@ import {
 import {UNITS, type UnitType} from '../../units';
 import {unescapeFormula} from '../formulaEscape';
 import type {CellReader} from './CellReader';
-import {DATE_ORDERS, type DateOrder, readDateCell} from './dateCells';
 import {parseFlag, parseKarat, parseUnit} from './names';
-import {type QuantityCell, readPrice, readQuantity} from './readAmounts';
+import {readDate} from './readDate';
+import {type QuantityCell, readQuantity} from './readNumber';
+import {readPrice} from './readPrice';
 
 export interface ImportedRow {
   /** Its `quantity` is what the user still holds: 0 for a fully sold row. */
@@ -19,8 +19,6 @@ export interface ImportedRow {
 }
 
 const NOTE_SEPARATOR = ' · ';
-/** A spreadsheet's day count, whose epoch (1900 or 1904) the file does not give. */
-const DATE_SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const SALE_WORDS = /\b(sell|sold|sale|closed)\b/i;
 const GOLD_WORDS = /gold|^x?au$/i;
 const OTHER_METAL_WORDS = /\b(silver|platinum|palladium)\b/i;
@@ -98,45 +96,6 @@ function readKarat(
   return column
     ? reader.reportError('empty', column)
     : reader.askQuestion('karat', KARATS, quantity);
-}
-
-/** Returns the distinct dates that `text` means under `orders`. */
-function listDates(text: string, orders: readonly DateOrder[]): IsoDate[] {
-  const readings = readDateCell(text);
-  return Array.from(new Set(orders.flatMap(order => readings[order] ?? [])));
-}
-
-function listPossibleDates(text: string): IsoDate[] {
-  return listDates(text, DATE_ORDERS);
-}
-
-/** Chooses among the readings of an ambiguous date: by the file, else by asking. */
-function resolveDate(reader: CellReader, text: string): IsoDate | undefined {
-  const column = reader.table.columns.date;
-  const orders = reader.getDateOrders();
-  if (orders.length === 0) {
-    return reader.reportError('date.mixedOrders', column);
-  }
-  const readings = reader.parseOnce(readDateCell, text);
-  const order = orders.every(other => readings[other] === readings[orders[0]])
-    ? orders[0]
-    : reader.askQuestion('dateOrder', orders, column);
-  return order && readings[order];
-}
-
-function readDate(reader: CellReader): IsoDate | undefined {
-  const column = reader.table.columns.date;
-  const text = reader.getText(column);
-  const dates = reader.parseOnce(listPossibleDates, text);
-  if (dates.length === 0) {
-    const code = DATE_SERIAL_NUMBER.test(text)
-      ? 'date.serialNumber'
-      : 'date.invalid';
-    return reader.reportError(text ? code : 'empty', column);
-  }
-  const date = dates.length === 1 ? dates[0] : resolveDate(reader, text);
-  const error = date && validateDate(date, reader.options.today);
-  return error ? reader.reportError(`date.${error}`, column) : date;
 }
 
 function readGiftFlag(reader: CellReader): boolean | undefined {

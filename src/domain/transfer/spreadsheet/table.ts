@@ -33,23 +33,28 @@ const MIN_HEADER_FIELDS = 2;
 const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum)\b/i;
 const EMPTY_CELL = /^(-|–|—|n\/a|null)$/i;
 
+function countFields(cells: string[]): number {
+  return new Set(cells.flatMap(cell => parseHeader(cell.trim())?.field ?? []))
+    .size;
+}
+
 /** Finds the row and the delimiter that give the most known column names. */
 function locateHeader(text: string): HeaderLocation {
   const start = text.slice(0, HEADER_SEARCH_LENGTH);
   let best: HeaderLocation = {delimiter: ',', rowIndex: 0, fieldCount: 0};
   for (const delimiter of DELIMITERS) {
-    const options = {delimiter, preview: HEADER_SEARCH_ROWS};
-    Papa.parse<string[]>(start, {...options, newline: '\n'}).data.forEach(
-      (cells, rowIndex) => {
-        const fields = cells.flatMap(
-          cell => parseHeader(cell.trim())?.field ?? [],
-        );
-        const fieldCount = new Set(fields).size;
-        if (fieldCount > best.fieldCount) {
-          best = {delimiter, rowIndex, fieldCount};
-        }
-      },
-    );
+    const {data} = Papa.parse<string[]>(start, {
+      delimiter,
+      newline: '\n',
+      preview: HEADER_SEARCH_ROWS,
+    });
+    data.forEach((cells, rowIndex) => {
+      const fieldCount =
+        cells.length > best.fieldCount ? countFields(cells) : 0;
+      if (fieldCount > best.fieldCount) {
+        best = {delimiter, rowIndex, fieldCount};
+      }
+    });
   }
   if (best.fieldCount < MIN_HEADER_FIELDS) {
     throw new ImportError('noHeader');
