@@ -1,6 +1,6 @@
 /** Checks as much of the phone builds as is possible without Xcode or the Android SDK. */
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
+import {execFileSync, spawnSync} from 'node:child_process';
 import {mkdirSync, readdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
 
@@ -49,12 +49,18 @@ const METHOD_PREFIXES: Record<Platform, string> = {
 };
 
 function runCli(args: string[]): string {
-  return execFileSync(process.execPath, [REACT_NATIVE_CLI, ...args], {
-    cwd: ROOT,
-    env: {...process.env, TROYLINE_API_URL: API_URL},
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const {status, stdout} = spawnSync(
+    process.execPath,
+    [REACT_NATIVE_CLI, ...args],
+    {
+      cwd: ROOT,
+      env: {...process.env, TROYLINE_API_URL: API_URL},
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  assert(status === 0, `react-native ${args[0]} failed:\n${stdout}`);
+  return stdout;
 }
 
 function readGeneratedFile(directory: string, name: string): string {

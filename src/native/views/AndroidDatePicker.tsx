@@ -1,5 +1,5 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {useEffect, useRef} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {Appearance} from 'react-native';
 
 import {toLocalDate, toLocalNoon} from '../../domain/calendarDate';
@@ -7,13 +7,28 @@ import type {DatePickerProps} from '../../services/nativeViews';
 import {useScheme} from '../../theme';
 
 /** The system dialog. It opens once, so a re-render keeps the user's selection. */
-export function AndroidDatePicker(props: DatePickerProps) {
+export function AndroidDatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
   const scheme = useScheme();
-  const latestProps = useRef(props);
+  const confirmDate = useEffectEvent(onConfirm);
+  const cancelSelection = useEffectEvent(onCancel);
 
-  useEffect(() => {
-    latestProps.current = props;
-  });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: toLocalNoon(value),
+      minimumDate: toLocalNoon(minimumDate),
+      maximumDate: toLocalNoon(maximumDate),
+      onValueChange: (_event, selected) => confirmDate(toLocalDate(selected)),
+      onDismiss: () => cancelSelection(),
+      onError: () => cancelSelection(),
+    }),
+  );
 
   // The dialog takes the activity's theme, which follows the system's scheme.
   useEffect(() => {
@@ -25,17 +40,7 @@ export function AndroidDatePicker(props: DatePickerProps) {
   }, [scheme]);
 
   useEffect(() => {
-    const {value, minimumDate, maximumDate} = latestProps.current;
-    DateTimePickerAndroid.open({
-      mode: 'date',
-      value: toLocalNoon(value),
-      minimumDate: toLocalNoon(minimumDate),
-      maximumDate: toLocalNoon(maximumDate),
-      onValueChange: (_event, selected) =>
-        latestProps.current.onConfirm(toLocalDate(selected)),
-      onDismiss: () => latestProps.current.onCancel(),
-      onError: () => latestProps.current.onCancel(),
-    });
+    openDialog();
     return () => {
       DateTimePickerAndroid.dismiss('date');
     };
