@@ -19,6 +19,20 @@ test('10 g of 22K is 589.43, and 667.82 with making charge and tax', async ({
   await expect(result).toHaveText('$667.82');
 });
 
+test('Add to portfolio prefills the Holding editor', async ({app}) => {
+  await app.launch({entitlement: 'premium'});
+  await app.openTab('Calculator');
+  await app.fillField('Weight', '10');
+  await app.chooseRadio('22K');
+
+  await app.pressButton('Add to portfolio');
+
+  await expect(app.getControl('textbox', 'Quantity')).toHaveValue('10');
+  await expect(app.getControl('button', 'Unit, Grams')).toBeVisible();
+  await expect(app.getControl('button', /^Karat, 22K/)).toBeVisible();
+  await expect(app.getControl('textbox', 'Total price')).toHaveValue('589.43');
+});
+
 test.describe('a jeweler in India', () => {
   const PARAMETERS = {entitlement: 'premium', locale: 'en-IN', currency: 'INR'};
 
@@ -72,6 +86,15 @@ test.describe('a jeweler in India', () => {
       await app.chooseRadio('Scrap');
       await app.fillField('Payout', '90');
       await expect(result).toHaveText('₹1,89,337.50');
+    });
+
+    await test.step('adds the old gold to the portfolio', async () => {
+      await app.pressButton('Add to portfolio');
+      await app.pressButton('Save');
+      await app.openTab('Portfolio');
+      await expect(app.getControl('button', /4 tola · 18K/)).toContainText(
+        '₹2,10,375.00',
+      );
     });
   });
 });

@@ -160,6 +160,16 @@ it('removes a deselected benchmark', async () => {
   expect(screen.queryByTestId('legend-SPX')).toBeNull();
 });
 
+it('keeps the selected benchmarks across a start date without results', async () => {
+  await openWhatIf(createEnvironment());
+  await pressControl('checkbox', 'S&P 500');
+
+  await pressControl('radio', '10Y');
+  await pressControl('radio', '5Y');
+
+  expect(screen.getByRole('checkbox', {name: 'S&P 500'})).not.toBeChecked();
+});
+
 it('keeps the other results when one benchmark fails to load', async () => {
   const environment = createEnvironment();
   environment.stub.setSwitches({fault: 'error', match: 'symbol=GLD'});

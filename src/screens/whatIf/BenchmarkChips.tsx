@@ -1,4 +1,3 @@
-import {useField} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -11,11 +10,14 @@ import {
 } from '../../domain/whatIf/assets';
 import {defineStyles, MIN_TOUCH_TARGET, RADIUS, SPACING} from '../../theme';
 
-export function BenchmarkChips() {
+interface BenchmarkChipsProps {
+  selected: BenchmarkSymbol[];
+  onChange: (selected: BenchmarkSymbol[]) => void;
+}
+
+export function BenchmarkChips({selected, onChange}: BenchmarkChipsProps) {
   const {t} = useTranslation('whatIf');
   const styles = useStyles();
-  const {value: selected, onChange} =
-    useField<BenchmarkSymbol[]>('benchmarks').input;
 
   return (
     <View role="group" aria-label={t('benchmarks')} style={styles.group}>

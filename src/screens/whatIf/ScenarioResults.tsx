@@ -1,4 +1,4 @@
-import {useFormState} from 'react-final-form';
+import {useField, useFormState} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {CardList} from '../../components/Card';
+import type {BenchmarkSymbol} from '../../domain/whatIf/assets';
 import {useNumberInput} from '../../hooks/useNumberInput';
 import {useRefresh} from '../../hooks/useRefresh';
 import {SPACING} from '../../theme';
@@ -21,6 +22,8 @@ import {useAssetOutcomes} from './useAssetOutcomes';
 export function ScenarioResults() {
   const {t} = useTranslation(['whatIf', 'common']);
   const {values} = useFormState<WhatIfValues>({subscription: {values: true}});
+  // Registered here, because a field that mounts again loses its value.
+  const benchmarks = useField<BenchmarkSymbol[]>('benchmarks').input;
   const {outcomes, isEstimated} = useAssetOutcomes(values);
   const {isRefreshing, refreshData} = useRefresh();
   const readNumber = useNumberInput();
@@ -38,7 +41,10 @@ export function ScenarioResults() {
         isEstimated={isEstimated}
       />
       <OverlayChart outcomes={outcomes} />
-      <BenchmarkChips />
+      <BenchmarkChips
+        selected={benchmarks.value}
+        onChange={benchmarks.onChange}
+      />
       <CardList>
         {outcomes.map(outcome => (
           <LegendRow key={outcome.symbol} outcome={outcome} amount={amount} />
