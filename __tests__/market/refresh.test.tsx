@@ -43,6 +43,17 @@ describe('polling', () => {
     expect(countRequests(stub, '/news')).toBe(2);
   });
 
+  it('retries a failed chart after the next good quote', async () => {
+    const {services, stub} = createTestEnvironment();
+    stub.setSwitches({fault: 'error', match: '/candles'});
+    await renderApp(services);
+    stub.setSwitches();
+
+    await advanceTime(30_000);
+
+    expect(screen.getByRole('img', {name: /^Gold chart/})).toBeOnTheScreen();
+  });
+
   it('requests nothing in the background', async () => {
     const {services, stub} = createTestEnvironment();
     await renderApp(services);

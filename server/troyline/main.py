@@ -72,6 +72,8 @@ def serve_app(app: FastAPI) -> None:
         # The access log and the WebSocket handshake log would record client addresses.
         access_log=False,
         ws="none",
+        # The app has no startup or shutdown work.
+        lifespan="off",
         proxy_headers=False,
         server_header=False,
         # Under load, uvloop leaves a burst of new connections waiting for seconds.

@@ -71,7 +71,7 @@ async function queryResource<T>(
 const baseApi = createApi({
   reducerPath: 'marketApi',
   baseQuery: fakeBaseQuery<string>(),
-  tagTypes: ['Resource'],
+  tagTypes: ['Resource', 'Failed'],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   invalidationBehavior: 'immediately',
@@ -101,8 +101,9 @@ function defineEndpoint<T, Argument = void>(
     structuralSharing: false,
     queryFn: (argument: Argument, api: BaseQueryApi) =>
       queryResource(getResource(argument), api),
-    providesTags: (_result: unknown, _error: unknown, argument: Argument) => [
+    providesTags: (_result: unknown, error: unknown, argument: Argument) => [
       {type: 'Resource' as const, id: getResource(argument).key},
+      ...(error ? (['Failed'] as const) : []),
     ],
     onQueryStarted: (argument: Argument, lifecycle: QueryLifecycle) =>
       revalidateFileResult(getResource(argument).key, lifecycle),
@@ -138,12 +139,26 @@ async function getQuotedSymbols({dispatch}: BaseQueryApi): Promise<string[]> {
   return instruments?.data.map(({symbol}) => symbol) ?? [GOLD_SYMBOL];
 }
 
+/** A good quote shows that the server is back, 15 minutes before other polls would. */
+async function retryFailedQueries({
+  dispatch,
+  queryFulfilled,
+}: QueryLifecycle): Promise<void> {
+  if (await queryFulfilled.catch(() => undefined)) {
+    dispatch(baseApi.util.invalidateTags(['Failed']));
+  }
+}
+
 export const marketApi = referenceApi.injectEndpoints({
   endpoints: build => ({
     getQuotes: build.query<Snapshot<Quote[]>, void>({
       ...defineEndpoint(() => getQuotesResource([])),
       queryFn: async (_argument, api) =>
         queryResource(getQuotesResource(await getQuotedSymbols(api)), api),
+      onQueryStarted: async (_argument, lifecycle) => {
+        await revalidateFileResult(getQuotesResource([]).key, lifecycle);
+        await retryFailedQueries(lifecycle);
+      },
     }),
   }),
 });

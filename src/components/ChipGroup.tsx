@@ -58,7 +58,7 @@ export function ChipGroup<T extends string | number>({
 
 const useStyles = defineStyles(colors => ({
   group: {flexDirection: 'row'},
-  target: {flex: 1, height: MIN_TOUCH_TARGET, justifyContent: 'center'},
+  target: {flexGrow: 1, height: MIN_TOUCH_TARGET, justifyContent: 'center'},
   chip: {
     height: 36,
     alignItems: 'center',

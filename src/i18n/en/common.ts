@@ -21,7 +21,7 @@ export const common = {
   },
   loadError: {
     title: 'Could not load this',
-    message: 'Something went wrong on our side. Try again in a moment.',
+    message: 'Our server did not answer. Try again in a moment.',
     offlineTitle: 'You are offline',
     offlineMessage: 'This will load as soon as you are connected again.',
   },

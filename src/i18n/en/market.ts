@@ -30,7 +30,7 @@ export const market = {
     streakDown: 'Gold has closed lower {{days}} days in a row.',
     above: 'Gold’s 50-day average has just crossed above its 200-day average.',
     below: 'Gold’s 50-day average has just crossed below its 200-day average.',
-    range: 'Gold’s day range is {{low}} to {{high}}.',
+    range: 'Gold has ranged from {{low}} to {{high}}.',
   },
   sentiment: {
     title: 'Sentiment',

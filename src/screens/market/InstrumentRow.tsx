@@ -60,7 +60,9 @@ export function InstrumentRow({instrument}: InstrumentRowProps) {
             />
           )}
           <View style={styles.figures}>
-            <AmountText maxWidthRatio={0.27}>{price}</AmountText>
+            <AmountText maxWidthRatio={hasSparkline ? 0.27 : 0.36}>
+              {price}
+            </AmountText>
             <AmountText variant="caption" color={getSignColor(change)}>
               {percent}
             </AmountText>

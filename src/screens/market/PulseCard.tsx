@@ -8,20 +8,30 @@ import {Skeleton} from '../../components/Skeleton';
 import {useFormatter} from '../../context/FormatterContext';
 import type {Pulse} from '../../domain/indicators/pulse';
 import {GOLD_SYMBOL} from '../../domain/quote';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {selectCurrency} from '../../store/settingsSlice';
 import {MIN_TOUCH_TARGET, SPACING} from '../../theme';
 import {SentimentBadge} from './SentimentBadge';
-import {useDisplayQuote, usePriceFormat} from './useDisplayQuote';
+import {useDisplayQuote} from './useDisplayQuote';
 import {useIndicators} from './useIndicators';
+
+/** From this price up, the range sentence leaves out the decimals. */
+const WHOLE_PRICE_THRESHOLD = 1000;
 
 function usePulseText(pulse: Pulse | undefined): string | undefined {
   const {t} = useTranslation('market');
-  const {formatPercent} = useFormatter();
-  const formatPrice = usePriceFormat();
+  const {formatMoney, formatPercent} = useFormatter();
+  const currency = useAppSelector(selectCurrency);
   const quote = useDisplayQuote(GOLD_SYMBOL);
+
+  function formatBound(price: number | undefined): string {
+    const isLarge = quote !== undefined && quote.low >= WHOLE_PRICE_THRESHOLD;
+    return formatMoney(price, currency, isLarge ? {decimals: 0} : {});
+  }
 
   switch (pulse?.kind) {
     case 'record':
-      return t('pulse.record', {price: formatPrice(quote?.price)});
+      return t('pulse.record', {price: formatMoney(quote?.price, currency)});
     case 'move':
       return t(pulse.change > 0 ? 'pulse.moveUp' : 'pulse.moveDown', {
         percent: formatPercent(pulse.change, {decimals: 1, sign: 'never'}),
@@ -34,8 +44,8 @@ function usePulseText(pulse: Pulse | undefined): string | undefined {
       return t(`pulse.${pulse.direction}`);
     case 'range':
       return t('pulse.range', {
-        low: formatPrice(quote?.low),
-        high: formatPrice(quote?.high),
+        low: formatBound(quote?.low),
+        high: formatBound(quote?.high),
       });
     case undefined:
       return undefined;

@@ -25,6 +25,18 @@ const CHART_HEIGHT = 248;
 const RANGE_CHOICES = RATIO_RANGES.map(range => ({value: range, label: range}));
 const STATISTIC_NAMES = ['high', 'mean', 'low'] as const;
 
+export function IndicatorMeaning({kind}: {kind: RatioKind}) {
+  const {t} = useTranslation('ratios');
+  return (
+    <>
+      <SectionHeader title={t('meaning')} />
+      <Card>
+        <AppText variant="label">{t(`${kind}.meaning`)}</AppText>
+      </Card>
+    </>
+  );
+}
+
 export interface RangeProps {
   range: RatioRange;
   onRangeChange: (range: RatioRange) => void;
@@ -78,10 +90,7 @@ export function IndicatorDetail({
         value={range}
         onChange={onRangeChange}
       />
-      <SectionHeader title={t('meaning')} />
-      <Card>
-        <AppText variant="label">{t(`${kind}.meaning`)}</AppText>
-      </Card>
+      <IndicatorMeaning kind={kind} />
       {children}
       <SectionHeader title={t('statistics.title')} />
       <Card style={styles.figures}>

@@ -15,7 +15,11 @@ import {
   type RatioRange,
   usePriceRatio,
 } from './indicatorData';
-import {IndicatorDetail, type RangeProps} from './IndicatorDetail';
+import {
+  IndicatorDetail,
+  IndicatorMeaning,
+  type RangeProps,
+} from './IndicatorDetail';
 import {RealRateDetail} from './RealRateDetail';
 
 const RATIO_KINDS: RatioKind[] = ['goldSilver', 'bitcoinGold', 'realRate'];
@@ -51,7 +55,10 @@ export function RatiosScreen({navigation, route}: StackScreenProps<'Ratios'>) {
     return isPremium ? (
       <RealRateDetail range={range} onRangeChange={setRange} />
     ) : (
-      <LockedCard title={t('realRate.name')} message={t('realRate.locked')} />
+      <>
+        <LockedCard title={t('realRate.name')} message={t('realRate.locked')} />
+        <IndicatorMeaning kind={kind} />
+      </>
     );
   }
 

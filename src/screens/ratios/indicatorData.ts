@@ -80,7 +80,11 @@ export function usePriceRatio(
     status: combineStatuses(numerator.status, denominator.status),
     series,
     latest: livePoint?.c ?? getLastPoint(history)?.c,
-    formatValue: useCallback(value => formatNumber(value), [formatNumber]),
+    formatValue: useCallback(
+      // Early bitcoin bought less than a hundredth of an ounce.
+      value => formatNumber(value, {decimals: value && value < 0.1 ? 5 : 2}),
+      [formatNumber],
+    ),
   };
 }
 

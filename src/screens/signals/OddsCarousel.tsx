@@ -6,12 +6,15 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useOdds} from '../../hooks/useMarketData';
-import {MAX_FONT_SCALE, SPACING} from '../../theme';
+import {MAX_FONT_SCALE, SPACING, TEXT_VARIANTS} from '../../theme';
 import {OddsCard} from './OddsCard';
 import {OddsPlaceholder} from './OddsPlaceholder';
 
 const CARD_WIDTH = 256;
-const CARD_HEIGHT = 176;
+const TWO_LINE_CARD_HEIGHT = 148;
+
+/** A question of this many characters or fewer fits on two lines. */
+const TWO_LINE_LENGTH = 54;
 
 export function OddsCarousel() {
   const {t} = useTranslation('signals');
@@ -21,9 +24,14 @@ export function OddsCarousel() {
     Math.max(useWindowDimensions().fontScale, 1),
     MAX_FONT_SCALE,
   );
+  const lineCount = data.some(({question}) => question.length > TWO_LINE_LENGTH)
+    ? 3
+    : 2;
+  const height =
+    TWO_LINE_CARD_HEIGHT + (lineCount - 2) * TEXT_VARIANTS.label.lineHeight;
   const size = {
     width: CARD_WIDTH * Math.min(scale, 1.2),
-    height: CARD_HEIGHT * scale,
+    height: height * scale,
   };
   const hasOdds = data.length > 0;
 
@@ -50,7 +58,7 @@ export function OddsCarousel() {
             renderItem={({item}) => (
               <OddsCard
                 odds={item}
-                questionLineCount={3}
+                questionLineCount={lineCount}
                 style={[styles.card, size]}
               />
             )}

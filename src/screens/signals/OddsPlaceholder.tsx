@@ -14,7 +14,7 @@ interface OddsPlaceholderProps {
 export function OddsPlaceholder({status}: OddsPlaceholderProps) {
   const {t} = useTranslation('signals');
   if (status === 'loading') {
-    return <Skeleton height={168} />;
+    return <Skeleton height={152} />;
   }
   return (
     <Card>
