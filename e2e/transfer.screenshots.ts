@@ -82,7 +82,8 @@ test('crash', async ({app, page}) => {
       value: undefined,
     }),
   );
-  await app.openTab('Portfolio');
+  // The next poll renders a price, which now throws.
+  await page.clock.fastForward('01:00');
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await app.captureScreenshot('crash');
 });

@@ -187,6 +187,14 @@ describe('prices', () => {
     expect(listQuestionKinds(lines)).toEqual(['priceSource']);
   });
 
+  it('reads a Cost column beside a unit price as the total', () => {
+    const lines = [`${HEADER},Cost`, '2020-03-15,2,g,24,45,EUR,100'];
+
+    expect(readHoldings(lines, {priceSource: 'total'})).toMatchObject([
+      {pricePerUnit: 50},
+    ]);
+  });
+
   it('prefers the total where the unit price is its rounding', () => {
     const lines = [`${HEADER},Total`, '2020-03-15,3,g,24,33.33,EUR,100'];
 

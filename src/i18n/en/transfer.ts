@@ -40,7 +40,7 @@ export const transfer = {
     chooseFile: 'Choose a file',
     chooseAnother: 'Choose another file',
     introTitle: 'Bring your gold in',
-    introMessage: 'You will see a preview before anything changes.',
+    introMessage: 'Nothing changes until you confirm.',
     backupTitle: 'Troyline backup',
     backupDetail: 'Restores your holdings and sales exactly as they were',
     spreadsheetTitle: 'Spreadsheet (CSV)',
@@ -90,7 +90,8 @@ export const transfer = {
     partlySold_other:
       '{{count, number}} partly sold holdings are added with only what remains.',
     salesNeedBackup: 'Only a backup brings sales back.',
-    skippedRows: 'Rows skipped as totals or captions: {{rows}}',
+    skippedRows_one: 'Row {{rows}} is skipped as a total or a caption.',
+    skippedRows_other: 'Rows {{rows}} are skipped as totals or captions.',
     ignoredColumns: 'Columns not imported: {{columns}}',
   },
   sample: {

@@ -41,7 +41,10 @@ export function PlanSummary({
   ].filter(Boolean);
   const omissions = [
     skippedRowNumbers.length > 0 &&
-      t('spreadsheet.skippedRows', {rows: joinItems(skippedRowNumbers)}),
+      t('spreadsheet.skippedRows', {
+        count: skippedRowNumbers.length,
+        rows: joinItems(skippedRowNumbers),
+      }),
     ignoredHeaders.length > 0 &&
       t('spreadsheet.ignoredColumns', {columns: joinItems(ignoredHeaders)}),
   ].filter(Boolean);

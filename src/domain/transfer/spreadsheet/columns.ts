@@ -130,5 +130,10 @@ export function mapColumns(headers: string[]): Columns {
   if (!unitPrice && !totalPrice && !price) {
     throw new ImportError('missingPrice');
   }
+  // Beside a unit price, a column named just `Cost` is the total.
+  if (unitPrice && price && !totalPrice) {
+    byField.totalPrice = {...price, field: 'totalPrice'};
+    byField.price = undefined;
+  }
   return {...byField, date, quantity, notes, markers};
 }
