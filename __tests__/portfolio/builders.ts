@@ -1,4 +1,3 @@
-import {toUtcMidnight} from '../../src/domain/calendarDate';
 import type {CurrencyCode} from '../../src/domain/currency';
 import type {ExchangeRates} from '../../src/domain/exchangeRates';
 import {recordSale, type SaleOrder} from '../../src/domain/portfolio/sales';
@@ -9,15 +8,9 @@ import {
 import type {Holding, Portfolio} from '../../src/domain/portfolio/types';
 import {FIXTURE_RATES} from '../../dev/api-stub/fixtureInstruments';
 import {createHoldingFixture} from '../../e2e/portfolioFixtures';
+import {createSeries} from '../support/series';
 
 export const NO_RATES: ExchangeRates = {latest: undefined, history: {}};
-
-export function createSeries(closes: Record<string, number>) {
-  return Object.entries(closes).map(([date, c]) => ({
-    t: toUtcMidnight(date),
-    c,
-  }));
-}
 
 /** The latest rate is 0.90 EUR per USD. */
 export function createEuroRates(

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {pressControl} from '../support/renderApp';
-import {createPortfolio, createSeries, sellLots} from './builders';
+import {createSeries} from '../support/series';
+import {createPortfolio, sellLots} from './builders';
 import {
   failWrites,
   fillField,
@@ -180,6 +181,14 @@ describe('a stored holding', () => {
       expect(
         screen.getByText(/first delete the sale of Jun 1, 2026/),
       ).toBeOnTheScreen();
+    });
+
+    it('values only what is left', async () => {
+      await openSoldHolding();
+
+      expect(screen.getByTestId('holding-value')).toHaveTextContent(
+        '$2,000.00',
+      );
     });
 
     it('refuses a quantity below the sold quantity', async () => {

@@ -3,7 +3,8 @@ import {screen} from '@testing-library/react-native';
 import * as summaryModule from '../../src/domain/portfolio/summary';
 import {advanceTime, pressControl, relaunchApp} from '../support/renderApp';
 import type {TestEnvironment} from '../support/testServices';
-import {createPortfolio, createSeries, sellLots} from './builders';
+import {createSeries} from '../support/series';
+import {createPortfolio, sellLots} from './builders';
 import {fillField, openPortfolio, readStoredPortfolio} from './screenSteps';
 
 describe('totals', () => {

@@ -67,6 +67,17 @@ it('never writes a document that would fail to load', async () => {
   expect(await services.files.listFiles('documents')).toEqual([]);
 });
 
+it('never writes a sale whose holding is missing', async () => {
+  const {services} = createTestEnvironment();
+  const store = await launchStore(services);
+  await store.dispatch(replacePortfolio(sellLots(createPortfolio({}))));
+  const dropHoldings = updatePortfolio(({sales}) => ({holdings: [], sales}));
+
+  await expect(store.dispatch(dropHoldings)).rejects.toThrow('No holding');
+
+  expect((await loadStoredPortfolio(services)).holdings).toHaveLength(1);
+});
+
 it('refuses the second of two concurrent sales of one bar', async () => {
   const {services} = createTestEnvironment();
   const store = await launchStore(services);

@@ -39,7 +39,7 @@ describe('the Sell sheet', () => {
 
     await selectOption('Unit', 'Grams');
 
-    expect(screen.getByLabelText('Price per g')).toHaveDisplayValue('64.3');
+    expect(screen.getByLabelText('Price per g')).toHaveDisplayValue('64.30');
   });
 
   it('no longer offers a unit after "Sell all"', async () => {

@@ -4,11 +4,11 @@ import {
   valuePosition,
 } from '../../src/domain/portfolio/summary';
 import {createValueHistory} from '../../src/domain/portfolio/valueHistory';
+import {createSeries} from '../support/series';
 import {
   computeTotals,
   createEuroRates,
   createPortfolio,
-  createSeries,
   NO_RATES,
   sellLots,
 } from './builders';

@@ -162,13 +162,38 @@ function checkLots(
   });
 }
 
+function checkRelations(
+  portfolio: Portfolio,
+  context: z.RefinementCtx<Portfolio>,
+): void {
+  const reportIssue: ReportIssue = (path, message) =>
+    context.addIssue({code: 'custom', path, message});
+  checkUniqueIds(portfolio, 'holdings', reportIssue);
+  checkUniqueIds(portfolio, 'sales', reportIssue);
+  checkLots(portfolio, reportIssue);
+}
+
+const recordsSchema = z.object({
+  holdings: z.array(holdingSchema),
+  sales: z.array(saleSchema),
+});
+
+const relationsSchema = z.custom<Portfolio>().superRefine(checkRelations);
+
 /** Validates a whole document. The result never depends on the clock. */
-export const portfolioSchema: z.ZodType<Portfolio> = z
-  .object({holdings: z.array(holdingSchema), sales: z.array(saleSchema)})
-  .superRefine((portfolio, context) => {
-    const reportIssue: ReportIssue = (path, message) =>
-      context.addIssue({code: 'custom', path, message});
-    checkUniqueIds(portfolio, 'holdings', reportIssue);
-    checkUniqueIds(portfolio, 'sales', reportIssue);
-    checkLots(portfolio, reportIssue);
+export const portfolioSchema: z.ZodType<Portfolio> =
+  recordsSchema.superRefine(checkRelations);
+
+/**
+ * Throws unless `changed` satisfies `portfolioSchema`. It does not check again
+ * the fields of the records that `changed` shares with the valid `original`.
+ */
+export function validateChange(original: Portfolio, changed: Portfolio): void {
+  const validHoldings = new Set(original.holdings);
+  const validSales = new Set(original.sales);
+  recordsSchema.parse({
+    holdings: changed.holdings.filter(holding => !validHoldings.has(holding)),
+    sales: changed.sales.filter(sale => !validSales.has(sale)),
   });
+  relationsSchema.parse(changed);
+}

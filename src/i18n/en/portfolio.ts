@@ -92,6 +92,7 @@ export const portfolio = {
     saved: 'Holding saved',
     grams: '{{grams}} g',
     weightHint: 'Metal only, without stones',
+    soldHint: 'Includes {{quantity}} sold',
     priceMode: 'How you enter the price',
     perUnit: 'Per unit',
     total: 'Total',
@@ -103,6 +104,7 @@ export const portfolio = {
     belowSold: '{{quantity}} already sold. Enter at least that',
     unitPriceTooLarge: 'That is too much for this quantity',
     fineWeight: 'Fine gold',
+    fineWeightLeft: 'Fine gold left',
     fineWeightValue: '{{ounces}} troy oz · {{grams}} g',
     valueToday: 'Value today',
     premium: 'Paid over that day’s spot',
@@ -137,7 +139,8 @@ export const portfolio = {
     karatHint: 'You hold this unit in more than one karat',
     allKarats: 'All karats',
     spotHint: 'Spot value on that date',
-    previewHint: 'Enter a quantity and a price to see the cost and your gain.',
+    previewHint:
+      'Your cost and gain appear here once the details above are complete.',
     missingRate:
       'This gold was bought in another currency, and no exchange rate has loaded yet. Go online once, or record the sale in that currency.',
     lots: 'Oldest first',

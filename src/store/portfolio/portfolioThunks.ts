@@ -1,4 +1,5 @@
 import {EMPTY_PORTFOLIO} from '../../domain/portfolio/holdings';
+import {validateChange} from '../../domain/portfolio/schema';
 import type {Portfolio} from '../../domain/portfolio/types';
 import type {DocumentStore} from '../persistence/documentStore';
 import {createSerialQueue, type SerialQueue} from '../persistence/serialQueue';
@@ -52,8 +53,9 @@ export function updatePortfolio(
         if (status !== 'ready') {
           throw new Error(`Cannot update a portfolio with status ${status}.`);
         }
-        const portfolio = change(selectPortfolio(getState()));
-        PORTFOLIO_FORMAT.parse(portfolio);
+        const original = selectPortfolio(getState());
+        const portfolio = change(original);
+        validateChange(original, portfolio);
         await store.save(portfolio);
         dispatch(portfolioStored(portfolio));
       }),

@@ -4,7 +4,6 @@ import {useFormatter} from '../../../context/FormatterContext';
 import type {CurrencyCode} from '../../../domain/currency';
 import type {ClosedPosition} from '../../../domain/portfolio/sales';
 import {getGainColor, useAmountFormatter} from '../hooks/useAmountFormatter';
-import {useEstimatedLabel} from '../hooks/useEstimatedLabel';
 import {LotRow} from '../shared/LotRow';
 
 interface SaleRowProps {
@@ -18,16 +17,16 @@ export function SaleRow({
   currency,
   onPress,
 }: SaleRowProps) {
-  const {t} = useTranslation('portfolio');
+  const {t} = useTranslation(['portfolio', 'common']);
   const {formatDate} = useFormatter();
   const {formatGain, formatUnits, formatUnitPrice, joinSpokenLabel} =
     useAmountFormatter();
-  const markEstimated = useEstimatedLabel();
   const title = formatUnits(sale.unitType, sale.quantity);
-  const subtitle = markEstimated(
-    `${formatDate(sale.soldAt)} · ${formatUnitPrice(sale)}`,
-    gain,
-  );
+  const facts = [
+    formatDate(sale.soldAt),
+    formatUnitPrice(sale),
+    gain?.isEstimated ? t('common:estimated') : undefined,
+  ];
   const amount = formatGain(gain?.amount, currency);
   const detail = t('closed.runningTotal', {
     amount: formatGain(runningGain?.amount, currency),
@@ -37,12 +36,12 @@ export function SaleRow({
     <LotRow
       unitType={sale.unitType}
       title={title}
-      subtitle={subtitle}
+      subtitle={facts.filter(Boolean).join('\n')}
       amount={amount}
       amountColor={getGainColor(gain?.amount, currency)}
       detail={detail}
       detailColor="secondary"
-      label={joinSpokenLabel([title, subtitle, amount, detail])}
+      label={joinSpokenLabel([title, ...facts, amount, detail])}
       onPress={onPress}
     />
   );

@@ -9,6 +9,7 @@ import {SegmentedControl} from '../../../components/SegmentedControl';
 import {useFormatter} from '../../../context/FormatterContext';
 import {getFinenessLabel, KARATS} from '../../../domain/karat';
 import {UNIT_TYPES, UNITS} from '../../../domain/units';
+import {useAmountFormatter} from '../hooks/useAmountFormatter';
 import {CurrencyField} from '../shared/CurrencyField';
 import {NumberField} from '../shared/NumberField';
 import {type PriceMode, useHoldingField} from './holdingValues';
@@ -17,15 +18,16 @@ const PRICE_MODES: readonly PriceMode[] = ['perUnit', 'total'];
 const GRAM_DECIMALS = 3;
 
 interface HoldingFieldsProps {
-  /** True once a sale has consumed part of the holding. */
-  isLocked: boolean;
+  /** Above 0, it locks every field but the quantity and the note. */
+  soldQuantity: number;
   /** Hides the stored quantity and price. */
   isMasked: boolean;
 }
 
-export function HoldingFields({isLocked, isMasked}: HoldingFieldsProps) {
+export function HoldingFields({soldQuantity, isMasked}: HoldingFieldsProps) {
   const {t} = useTranslation(['portfolio', 'common']);
   const {formatQuantity} = useFormatter();
+  const amounts = useAmountFormatter();
   const unitType = useHoldingField('unitType');
   const quantity = useHoldingField('quantity');
   const karat = useHoldingField('karat');
@@ -37,6 +39,11 @@ export function HoldingFields({isLocked, isMasked}: HoldingFieldsProps) {
   const note = useHoldingField('note');
 
   const {kind, fixedKarat} = UNITS[unitType.value];
+  const isLocked = soldQuantity > 0;
+  const weightHint = kind === 'weight' ? t('editor.weightHint') : undefined;
+  const soldHint = t('editor.soldHint', {
+    quantity: amounts.formatQuantity(soldQuantity),
+  });
   const unitLabel = t(`common:units.${unitType.value}.short`);
   const unitOptions = UNIT_TYPES.map(value => ({
     value,
@@ -74,7 +81,7 @@ export function HoldingFields({isLocked, isMasked}: HoldingFieldsProps) {
           label={t('fields.quantity')}
           field={quantity}
           suffix={kind === 'weight' ? unitLabel : undefined}
-          hint={kind === 'weight' ? t('editor.weightHint') : undefined}
+          hint={isLocked ? soldHint : weightHint}
           isMasked={isMasked}
         />
         <DateField

@@ -16,6 +16,7 @@ import {
   addHolding,
   createHolding,
   editHolding,
+  getSoldQuantity,
 } from '../../../domain/portfolio/holdings';
 import type {Holding, Sale} from '../../../domain/portfolio/types';
 import {useAppSelector} from '../../../hooks/storeHooks';
@@ -106,7 +107,7 @@ export function HoldingForm({holding, sales, prefill}: HoldingFormProps) {
               />
             )}
             <HoldingFields
-              isLocked={saleFacts !== undefined}
+              soldQuantity={holding ? getSoldQuantity(holding).toNumber() : 0}
               isMasked={isHidden && holding !== undefined}
             />
             <HoldingPreview values={values} draft={readDraft(values)} />

@@ -35,7 +35,7 @@ interface HoldingPreviewProps {
 /** The fine weight, today's value, and the premium over the purchase date's spot. */
 export function HoldingPreview({
   values: {unitType, currency, purchasedAt, isGift},
-  draft: {karat, quantity, pricePerUnit},
+  draft: {karat, quantity, remainingQty, pricePerUnit},
 }: HoldingPreviewProps) {
   const {t} = useTranslation('portfolio');
   const {formatPercent} = useFormatter();
@@ -46,9 +46,12 @@ export function HoldingPreview({
   const purchaseSpot = useSpotOnDate(purchasedAt, currency, livePrice);
 
   const ouncesPerUnit = getFineOunces(1, unitType, karat);
-  const fineOunces = multiplyKnown(quantity, ouncesPerUnit);
+  const fineOunces = multiplyKnown(remainingQty, ouncesPerUnit);
   const cost = multiplyKnown(quantity, pricePerUnit);
-  const meltValue = multiplyKnown(fineOunces, purchaseSpot);
+  const meltValue = multiplyKnown(
+    multiplyKnown(quantity, ouncesPerUnit),
+    purchaseSpot,
+  );
   const premium =
     cost === undefined || meltValue === undefined
       ? undefined
@@ -58,7 +61,11 @@ export function HoldingPreview({
   return (
     <Card style={styles.card}>
       <DetailRow
-        label={t('editor.fineWeight')}
+        label={t(
+          remainingQty === quantity
+            ? 'editor.fineWeight'
+            : 'editor.fineWeightLeft',
+        )}
         value={
           fineOunces === undefined
             ? MISSING_VALUE

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {validateDate} from '../../../domain/calendarDate';
 import {NUMBER_LIMITS} from '../../../domain/numberInput';
 import {getSoldQuantity} from '../../../domain/portfolio/holdings';
-import {isStorable} from '../../../domain/portfolio/quantity';
+import {isStorable, ZERO_QUANTITY} from '../../../domain/portfolio/quantity';
 import {
   type HoldingInput,
   isNoteLengthValid,
@@ -22,6 +22,8 @@ import type {HoldingValues} from './holdingValues';
 export interface HoldingDraft {
   karat: number;
   quantity: number | undefined;
+  /** `quantity` without what sales have consumed. */
+  remainingQty: number | undefined;
   pricePerUnit: number | undefined;
   errors: Partial<Record<keyof HoldingValues, string>>;
   /** Set when there is no error. */
@@ -38,13 +40,13 @@ export function useHoldingReader(
   const readNumber = useNumberInput();
   const readTypedQuantity = useQuantityInput();
   const {formatQuantity} = useAmountFormatter();
+  const soldQuantity = holding ? getSoldQuantity(holding) : ZERO_QUANTITY;
 
   function readQuantity(text: string): TypedNumber {
     const quantity = readTypedQuantity(text);
-    if (!holding || quantity.value === undefined) {
+    if (quantity.value === undefined) {
       return quantity;
     }
-    const soldQuantity = getSoldQuantity(holding);
     if (soldQuantity.gt(quantity.value)) {
       const soldText = formatQuantity(soldQuantity.toNumber());
       return {errorMessage: t('editor.belowSold', {quantity: soldText})};
@@ -122,6 +124,8 @@ export function useHoldingReader(
             note,
           }
         : undefined;
-    return {karat, quantity, pricePerUnit, errors, input};
+    const remainingQty =
+      quantity && new Big(quantity).minus(soldQuantity).toNumber();
+    return {karat, quantity, remainingQty, pricePerUnit, errors, input};
   };
 }

@@ -26,7 +26,7 @@ export function useSpotPrefill(
   currency: CurrencyCode,
 ): void {
   const form = useForm<SaleValues>();
-  const {formatInput} = useFormatter();
+  const {decimalSeparator} = useFormatter();
   const spotPrice = useSpotOnDate(soldAt, currency, useOpeningPrice());
   const lots =
     consumedLots ??
@@ -34,10 +34,9 @@ export function useSpotPrefill(
   const priceText =
     spotPrice === undefined || lots.length === 0 || errors.karat
       ? ''
-      : formatInput(
-          spotPrice * getMeanOuncesPerUnit(lots),
-          getCurrencyDecimals(currency),
-        );
+      : (spotPrice * getMeanOuncesPerUnit(lots))
+          .toFixed(getCurrencyDecimals(currency))
+          .replace('.', decimalSeparator);
 
   useEffect(() => {
     if (!isPriceTyped) {
