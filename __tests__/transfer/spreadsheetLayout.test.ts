@@ -140,3 +140,9 @@ it('refuses a file past the row limit', () => {
 
   expect(catchImportError(() => parseTable(text)).code).toBe('tooManyRows');
 });
+
+it('refuses more empty rows than a spreadsheet can have', () => {
+  const text = `${HEADER}\n${ROW}${'\n'.repeat(2_000_000)}`;
+
+  expect(catchImportError(() => parseTable(text)).code).toBe('tooManyRows');
+});

@@ -30,6 +30,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 30;
 const HEADER_SEARCH_LENGTH = 16_384;
 const MIN_HEADER_FIELDS = 2;
+/** Excel can save all of its 1,048,576 rows, most of them empty. */
+const MAX_ROW_NUMBER = 1_100_000;
 const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum)\b/i;
 const EMPTY_CELL = /^(-|–|—|n\/a|null)$/i;
 
@@ -120,7 +122,10 @@ function splitRows(text: string, header: HeaderLocation): Row[] {
       if (cells.some(cell => cell.trim() !== '')) {
         rows.push({rowNumber, cells});
       }
-      if (rows.length - 1 > MAX_SPREADSHEET_ROWS) {
+      if (
+        rows.length - 1 > MAX_SPREADSHEET_ROWS ||
+        rowNumber > MAX_ROW_NUMBER
+      ) {
         throw new ImportError('tooManyRows', {limit: MAX_SPREADSHEET_ROWS});
       }
     },
