@@ -1,5 +1,6 @@
 import {CURRENCY_CODES} from '../../src/domain/currency';
 import {createDateFormatter} from '../../src/domain/formatting/dateFormatter';
+import {getDisplayLocale} from '../../src/domain/formatting/displayLocale';
 import {createNumberFormatter} from '../../src/domain/formatting/numberFormatter';
 
 const english = createNumberFormatter('en-US');
@@ -38,6 +39,10 @@ describe('numbers', () => {
     expect(english.formatMoney(-220, 'USD')).toBe('-$220.00');
   });
 
+  it('rounds a tie up', () => {
+    expect(english.formatMoney(2500.5, 'JPY')).toBe('¥2,501');
+  });
+
   it('adds a plus on request', () => {
     expect(english.formatPercent(0.0087, {sign: 'always'})).toBe('+0.87%');
   });
@@ -74,4 +79,14 @@ describe('dates', () => {
 
     expect(formatter.formatInstant(localMorning, 'time')).toMatch(expected);
   });
+});
+
+it.each([
+  ['de-DE', 'de-DE'],
+  ['ja-JP', 'ja-JP'],
+  ['ar-EG', 'en'],
+  ['th-TH', 'en'],
+  ['mr-IN', 'en-IN'],
+])('displays %s as %s', (languageTag, expected) => {
+  expect(getDisplayLocale(languageTag)).toBe(expected);
 });

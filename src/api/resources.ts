@@ -10,17 +10,21 @@ import {
   quotesSchema,
   realRateSchema,
 } from './responseSchemas';
+import {type PackedSeries, packSeries, unpackSeries} from './seriesPacking';
 import type {Resource} from './snapshot';
-import type {Candle, CandleRange, Quote} from './types';
+import type {Candle, CandleRange, Quote, RealRate} from './types';
 
 export interface CandlesRequest {
   symbol: string;
   range: CandleRange;
 }
 
-function keepUnlessReplaced(cached: Candle[], reply: Candle[]): Candle[] {
-  return reply.length > 0 ? reply : cached;
-}
+const PRICE_SERIES = {
+  schema: priceSeriesSchema,
+  merge: (cached: Candle[], reply: Candle[]) =>
+    reply.length > 0 ? reply : cached,
+  packing: {pack: packSeries, unpack: unpackSeries},
+};
 
 export function getQuotesResource(
   symbols: readonly string[],
@@ -42,8 +46,7 @@ export function getCandlesResource({
     key: `candles-${symbol}-${range}`,
     path: '/candles',
     params: {symbol, range},
-    schema: priceSeriesSchema,
-    merge: keepUnlessReplaced,
+    ...PRICE_SERIES,
   };
 }
 
@@ -54,17 +57,23 @@ export function getFxHistoryResource(
     key: `fx-${currency}`,
     path: '/fx/history',
     params: {currency},
-    schema: priceSeriesSchema,
-    merge: keepUnlessReplaced,
+    ...PRICE_SERIES,
   };
 }
 
 export const FX_RESOURCE = {key: 'fx', path: '/fx', schema: fxRatesSchema};
 
-export const REAL_RATE_RESOURCE = {
+export const REAL_RATE_RESOURCE: Resource<RealRate> = {
   key: 'real-rate',
   path: '/rates/real',
   schema: realRateSchema,
+  packing: {
+    pack: data => ({...data, history: packSeries(data.history)}),
+    unpack: (stored: {history: PackedSeries}) => ({
+      ...stored,
+      history: unpackSeries(stored.history),
+    }),
+  },
 };
 
 export const NEWS_RESOURCE = {key: 'news', path: '/news', schema: newsSchema};

@@ -13,6 +13,8 @@ export interface Resource<T> {
   schema: z.ZodType<T>;
   /** Combines a reply with the cached data. By default the reply replaces it. */
   merge?: (cached: T, reply: T) => T;
+  /** Shrinks the cache file. `schema` validates the result of `unpack`. */
+  packing?: {pack(data: T): unknown; unpack(stored: unknown): unknown};
 }
 
 export interface Snapshot<T> {
@@ -33,10 +35,10 @@ function createSnapshot<T>(snapshot: Snapshot<T>): Snapshot<T> {
 /** The cache is disposable: a missing or invalid file is a cache miss. */
 export async function readCachedSnapshot<T>(
   files: FileService,
-  {key, schema}: Resource<T>,
+  {key, schema, packing}: Resource<T>,
 ): Promise<Snapshot<T> | undefined> {
   const snapshotSchema = z.object({
-    data: schema,
+    data: z.preprocess(stored => packing?.unpack(stored) ?? stored, schema),
     etag: z.string().nullable(),
     fetchedAt: z.number(),
   });
@@ -52,11 +54,16 @@ export async function readCachedSnapshot<T>(
 
 export async function writeCachedSnapshot<T>(
   files: FileService,
-  {key}: Resource<T>,
+  {key, packing}: Resource<T>,
   snapshot: Snapshot<T>,
 ): Promise<void> {
+  const data = packing?.pack(snapshot.data) ?? snapshot.data;
   await files
-    .writeFile('cache', getCacheFileName(key), JSON.stringify(snapshot))
+    .writeFile(
+      'cache',
+      getCacheFileName(key),
+      JSON.stringify({...snapshot, data}),
+    )
     // A failed write costs one download at the next launch.
     .catch(() => undefined);
 }
@@ -72,7 +79,11 @@ export async function fetchSnapshot<T>(
     headers: cached?.etag ? {'If-None-Match': cached.etag} : {},
   });
   const fetchedAt = Date.now();
-  if (cached && response.status === HTTP_NOT_MODIFIED) {
+  // iOS answers from its own HTTP cache with a 200 and the unchanged ETag.
+  const isUnchanged =
+    response.status === HTTP_NOT_MODIFIED ||
+    response.headers.etag === cached?.etag;
+  if (cached && isUnchanged) {
     return createSnapshot({...cached, fetchedAt});
   }
   const reply = schema.parse(response.data);

@@ -5,6 +5,7 @@ import {
   type DateFormatter,
   type DeviceLocale,
 } from '../domain/formatting/dateFormatter';
+import {getDisplayLocale} from '../domain/formatting/displayLocale';
 import {
   createNumberFormatter,
   type NumberFormatter,
@@ -13,9 +14,10 @@ import {
 export type Formatter = NumberFormatter & DateFormatter;
 
 export function createFormatter(locale: DeviceLocale): Formatter {
+  const languageTag = getDisplayLocale(locale.languageTag);
   return {
-    ...createNumberFormatter(locale.languageTag),
-    ...createDateFormatter(locale),
+    ...createNumberFormatter(languageTag),
+    ...createDateFormatter({...locale, languageTag}),
   };
 }
 

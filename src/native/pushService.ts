@@ -96,7 +96,8 @@ export function createPushService(): PushService {
     },
 
     async showMessage(message) {
-      if (AppState.currentState === 'active' && listeners.size > 0) {
+      // As in the store, iOS's `inactive` state counts as the foreground.
+      if (AppState.currentState !== 'background' && listeners.size > 0) {
         emitEvent({type: 'received', message});
       } else {
         await displayNotification(message);

@@ -55,6 +55,7 @@ function addSign(
   return sign === 'always' ? `+${magnitudeText}` : magnitudeText;
 }
 
+/** `languageTag` must be a result of `getDisplayLocale`. */
 export function createNumberFormatter(languageTag: string): NumberFormatter {
   // Constructing an Intl.NumberFormat costs far more than using one.
   const formats = new Map<string, Intl.NumberFormat>();
@@ -67,7 +68,7 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
     const key = `${style}:${minimumFractionDigits}:${maximumFractionDigits}`;
     const format =
       formats.get(key) ??
-      new Intl.NumberFormat(`${languageTag}-u-nu-latn`, {
+      new Intl.NumberFormat(languageTag, {
         style,
         minimumFractionDigits,
         maximumFractionDigits,
@@ -86,6 +87,18 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
     .format(1)
     .endsWith('€');
 
+  /** Rounds first: Hermes on iOS rounds ties to even, and other engines round up. */
+  function formatMagnitude(
+    value: number,
+    style: 'decimal' | 'percent',
+    minDecimals: number,
+    maxDecimals = minDecimals,
+  ): string {
+    const places = style === 'percent' ? maxDecimals + 2 : maxDecimals;
+    const rounded = new Big(value).abs().round(places).toNumber();
+    return getFormat(style, minDecimals, maxDecimals).format(rounded);
+  }
+
   function addSymbol(digits: string, currency: CurrencyCode): string {
     const symbol = CURRENCY_SYMBOLS[currency];
     if (isSymbolTrailing) {
@@ -101,7 +114,7 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
       if (!isDisplayable(value)) {
         return MISSING_VALUE;
       }
-      const digits = getFormat('decimal', decimals).format(Math.abs(value));
+      const digits = formatMagnitude(value, 'decimal', decimals);
       return addSign(value, digits, sign);
     },
 
@@ -110,7 +123,7 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
         return MISSING_VALUE;
       }
       const decimals = options.decimals ?? getCurrencyDecimals(currency);
-      const digits = getFormat('decimal', decimals).format(Math.abs(value));
+      const digits = formatMagnitude(value, 'decimal', decimals);
       return addSign(value, addSymbol(digits, currency), options.sign);
     },
 
@@ -118,7 +131,7 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
       if (!isDisplayable(ratio)) {
         return MISSING_VALUE;
       }
-      const digits = getFormat('percent', decimals).format(Math.abs(ratio));
+      const digits = formatMagnitude(ratio, 'percent', decimals);
       return addSign(ratio, digits, sign);
     },
 
@@ -126,8 +139,7 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
       if (!isDisplayable(value)) {
         return MISSING_VALUE;
       }
-      const format = getFormat('decimal', 0, maxDecimals);
-      return addSign(value, format.format(Math.abs(value)));
+      return addSign(value, formatMagnitude(value, 'decimal', 0, maxDecimals));
     },
 
     formatInput(value, maxDecimals = 20) {
