@@ -1,6 +1,11 @@
 import type {Portfolio} from '../src/domain/portfolio/types';
 import {createHoldingFixture, SHOWCASE_PORTFOLIO} from './portfolioFixtures';
-import {enterPurchase, enterSale, openPortfolio} from './portfolioSteps';
+import {
+  addSale,
+  enterPurchase,
+  enterSale,
+  openPortfolio,
+} from './portfolioSteps';
 import {expect, SHOWCASE_SPOT, test} from './support/fixtures';
 
 test.use({spot: SHOWCASE_SPOT});
@@ -95,10 +100,29 @@ for (const [currency, locale] of [
     await openPortfolio(app, VAULT_PORTFOLIO, {currency, locale});
     await expect(page.getByRole('img', {name: /^Portfolio/})).toBeVisible();
     await app.captureScreenshot(`portfolio-${currency.toLowerCase()}`);
-    await app.pressButton(/^Closed positions/);
-    await app.captureScreenshot('portfolio-closed-empty');
+    await enterSale(app, {
+      unit: 'Taels (HK)',
+      quantity: '12000',
+      price: '765432',
+    });
+    await app.captureScreenshot(`portfolio-${currency.toLowerCase()}-sell`);
   });
 }
+
+test('no sales', async ({app}) => {
+  await openPortfolio(app, VAULT_PORTFOLIO);
+  await app.pressButton(/^Closed positions/);
+  await app.captureScreenshot('portfolio-closed-empty');
+});
+
+test('everything sold', async ({app}) => {
+  await openPortfolio(app, {
+    holdings: [createHoldingFixture('bar')],
+    sales: [],
+  });
+  await addSale(app, {quantity: '1', price: '4200'});
+  await app.captureScreenshot('portfolio-sold-out');
+});
 
 test('loading prices', async ({app, stub}) => {
   stub.setSwitches({delayMs: 9000});

@@ -52,7 +52,7 @@ test('acceptance 3: a sale consumes the oldest bars first', async ({
 
   await expectTotals(page, {realized: '+$600.00', cost: '$2,000.00'});
   await expect(page.getByRole('button', {name: /^1 oz bar,/})).toHaveText(
-    /1 × 24K.*\$2,000\.00 each/,
+    /1 × 24K.*\$2,000\.00\seach/,
   );
 });
 

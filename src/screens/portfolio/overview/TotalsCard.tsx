@@ -20,12 +20,15 @@ import {useEstimatedLabel} from '../hooks/useEstimatedLabel';
 
 /** The share of the window's width that one of the three columns can fill. */
 const COLUMN_WIDTH_RATIO = 0.255;
+const ROW_WIDTH_RATIO = 0.5;
 
 interface TotalProps {
   label: string;
   amount: string;
   color?: ColorName;
   isStacked: boolean;
+  /** The width of the longest of the three amounts, in em. */
+  longestEm: number;
   testID: string;
   hasChevron?: boolean;
 }
@@ -34,9 +37,14 @@ function Total({
   label,
   amount,
   isStacked,
+  longestEm,
   hasChevron,
   ...textProps
 }: TotalProps) {
+  // All three amounts shrink by the same factor.
+  const widthRatio =
+    (isStacked ? ROW_WIDTH_RATIO : COLUMN_WIDTH_RATIO) *
+    (estimateTextWidth(amount) / longestEm);
   return (
     <View style={[styles.total, isStacked && styles.stackedTotal]}>
       <View style={styles.label}>
@@ -45,9 +53,7 @@ function Total({
         </AppText>
         {hasChevron && <Icon name="chevron-right" size={16} />}
       </View>
-      <AmountText
-        {...textProps}
-        maxWidthRatio={isStacked ? 0.5 : COLUMN_WIDTH_RATIO}>
+      <AmountText {...textProps} maxWidthRatio={widthRatio}>
         {amount}
       </AmountText>
     </View>
@@ -90,6 +96,7 @@ export function TotalsCard({summary, giftValue, currency}: TotalsCardProps) {
           label={markEstimated(t('totals.cost'), cost)}
           amount={costText}
           isStacked={isStacked}
+          longestEm={longestEm}
           testID="portfolio-cost"
         />
       </View>
@@ -107,6 +114,7 @@ export function TotalsCard({summary, giftValue, currency}: TotalsCardProps) {
           amount={realizedText}
           color={getGainColor(realizedGain?.amount, currency)}
           isStacked={isStacked}
+          longestEm={longestEm}
           hasChevron
           testID="portfolio-realized"
         />
@@ -116,6 +124,7 @@ export function TotalsCard({summary, giftValue, currency}: TotalsCardProps) {
           label={t('totals.gifts')}
           amount={giftText}
           isStacked={isStacked}
+          longestEm={longestEm}
           testID="portfolio-gifts"
         />
       </View>

@@ -24,6 +24,9 @@ import {
   useSaleField,
 } from './saleForm';
 
+/** A longer open quantity would leave no room to type beside it. */
+const MAX_SUFFIX_LENGTH = 5;
+
 interface SaleFieldsProps {
   unitTypes: readonly UnitType[];
   draft: SaleDraft;
@@ -49,6 +52,8 @@ export function SaleFields({
   const isPriceTyped = useSaleField('isPriceTyped');
   const soldAt = useSaleField('soldAt');
 
+  const available = {quantity: formatQuantity(draft.availableQuantity)};
+  const fitsInField = available.quantity.length <= MAX_SUFFIX_LENGTH;
   const karatOptions: Option<KaratChoice>[] = [
     ...draft.karats.map(value => ({
       value,
@@ -107,9 +112,8 @@ export function SaleFields({
               ? draft.errors.quantity
               : quantity.errorMessage,
           }}
-          suffix={t('sale.available', {
-            quantity: formatQuantity(draft.availableQuantity),
-          })}
+          suffix={fitsInField ? t('sale.available', available) : undefined}
+          hint={fitsInField ? undefined : t('sale.availableHint', available)}
           style={styles.quantity}
         />
         <View style={styles.shortcut}>
