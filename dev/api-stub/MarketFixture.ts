@@ -13,14 +13,22 @@ import type {
 } from '../../src/api/types';
 import {HOUR_MS, MINUTE_MS, toUtcDate} from '../../src/domain/calendarDate';
 import type {CurrencyCode} from '../../src/domain/currency';
-import {getTradingDay} from '../../src/domain/quote';
+import {getTradingDay, GOLD_SYMBOL} from '../../src/domain/quote';
 import {FIXTURE_INSTRUMENTS, FIXTURE_RATES} from './fixtureInstruments';
-import {type Anchor, createDailySeries, createWalk} from './fixtureSeries';
+import {
+  type Anchor,
+  createDailySeries,
+  createWalk,
+  listSessionTimes,
+} from './fixtureSeries';
 import {createFixtureNews, FIXTURE_ODDS} from './fixtureSignals';
 
 const DEFAULT_SPOT = 2000;
 const RANGE_MONTHS = {'1M': 1, '6M': 6, '1Y': 12, '5Y': 60, '10Y': 120};
-const INTRADAY_STEPS = {'1D': 5 * MINUTE_MS, '5D': 30 * MINUTE_MS};
+const INTRADAY_WINDOWS = {
+  '1D': {step: 5 * MINUTE_MS, duration: 15 * HOUR_MS},
+  '5D': {step: 30 * MINUTE_MS, duration: 160 * HOUR_MS},
+};
 
 export interface FixtureOptions {
   /** The time of every quote. Defaults to the current time. */
@@ -92,15 +100,8 @@ export class MarketFixture {
     const price = instrument.price * this.scale;
     const prevClose = price / (1 + instrument.dayChange);
     if (range === '1D' || range === '5D') {
-      const step = INTRADAY_STEPS[range];
-      const isStock = instrument.kind === 'etf' || instrument.kind === 'miner';
-      const duration =
-        (isStock ? 6.5 : 15) * HOUR_MS * (range === '1D' ? 1 : 7);
-      const end = Math.ceil(this.now / step - 1) * step;
-      const times = Array.from(
-        {length: duration / step},
-        (_, index) => end - duration + (index + 1) * step,
-      );
+      const {step, duration} = INTRADAY_WINDOWS[range];
+      const times = listSessionTimes(this.now - duration, this.now, step);
       const first = prevClose * (range === '1D' ? 1 : 0.99);
       return createWalk(symbol + range, times, first, price, step / 4e8);
     }
@@ -108,7 +109,17 @@ export class MarketFixture {
       date,
       level * this.scale,
     ]);
-    const history = this.getHistory(symbol, anchors, prevClose, 0.011);
+    // ETFs and futures share gold's random walk, so that they track it.
+    const tracksGold =
+      instrument.kind === 'etf' || instrument.kind === 'future';
+    const seedText = tracksGold ? GOLD_SYMBOL : symbol;
+    const history = this.getHistory(
+      symbol,
+      anchors,
+      prevClose,
+      0.011,
+      seedText,
+    );
     const start =
       range === 'MAX' ? 0 : subMonths(this.now, RANGE_MONTHS[range]).getTime();
     return history.filter(({t}) => t >= start);
@@ -145,11 +156,12 @@ export class MarketFixture {
     anchors: Anchor[],
     last: number,
     volatility: number,
+    seedText = key,
   ): Candle[] {
     const endDay = getTradingDay({symbol: key, ts: this.now});
     const history =
       this.histories.get(key) ??
-      createDailySeries(key, anchors, endDay, last, volatility);
+      createDailySeries(seedText, anchors, endDay, last, volatility);
     this.histories.set(key, history);
     return history;
   }

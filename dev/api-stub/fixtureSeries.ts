@@ -1,5 +1,6 @@
 import type {Candle} from '../../src/api/types';
 import {DAY_MS, toUtcMidnight} from '../../src/domain/calendarDate';
+import {getTradingDay, GOLD_SYMBOL} from '../../src/domain/quote';
 
 /** A level that a fixture series passes through on an ISO date. */
 export type Anchor = [date: string, level: number];
@@ -37,15 +38,34 @@ export function createWalk(
   });
 }
 
+function isWeekday(utcMidnight: number): boolean {
+  // Day 0 of the epoch is a Thursday, so 2 and 3 are the weekend.
+  return ![2, 3].includes((utcMidnight / DAY_MS) % 7);
+}
+
 export function listWeekdays(start: number, end: number): number[] {
   const days: number[] = [];
   for (let day = start; day < end; day += DAY_MS) {
-    // Day 0 of the epoch is a Thursday, so 2 and 3 are the weekend.
-    if (![2, 3].includes((day / DAY_MS) % 7)) {
+    if (isWeekday(day)) {
       days.push(day);
     }
   }
   return days;
+}
+
+/** Returns the multiples of `step` in a time span, without spot gold's weekend. */
+export function listSessionTimes(
+  start: number,
+  end: number,
+  step: number,
+): number[] {
+  const times: number[] = [];
+  for (let ts = Math.ceil(start / step) * step; ts < end; ts += step) {
+    if (isWeekday(getTradingDay({symbol: GOLD_SYMBOL, ts}))) {
+      times.push(ts);
+    }
+  }
+  return times;
 }
 
 /** Returns weekday closes through `anchors`, ending at `last` before `endDay`. */
@@ -63,6 +83,6 @@ export function createDailySeries(
   return points.slice(1).flatMap((end, index) => {
     const start = points[index];
     const days = listWeekdays(start.t, end.t);
-    return createWalk(seedText + index, days, start.c, end.c, volatility);
+    return createWalk(seedText + end.t, days, start.c, end.c, volatility);
   });
 }
