@@ -1,6 +1,7 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {useFormatter} from '../context/FormatterContext';
+import {MISSING_VALUE} from '../domain/formatting/numberFormatter';
 import {type ColorName, SPACING, TEXT_VARIANTS} from '../theme';
 import {estimateTextWidth} from './AmountText';
 import {AppText} from './AppText';
@@ -40,7 +41,7 @@ export function HeroAmount({
   return (
     <AppText
       variant="hero"
-      color={color}
+      color={text === MISSING_VALUE ? fractionColor : color}
       numberOfLines={1}
       allowFontScaling={false}
       testID={testID}
