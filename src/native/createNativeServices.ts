@@ -1,14 +1,11 @@
 import {Platform} from 'react-native';
-import {
-  getCurrencies,
-  getLocales,
-  uses24HourClock,
-} from 'react-native-localize';
+import {getCurrencies} from 'react-native-localize';
 
 import {version} from '../../package.json';
 import {createHttpClient} from '../api/httpClient';
 import type {AppServices} from '../services/AppServices';
 import {backgroundService} from './backgroundService';
+import {getDeviceLocale} from './deviceLocale';
 import {documentPickerService} from './documentPickerService';
 import {fileService} from './fileService';
 import {hapticsService} from './hapticsService';
@@ -35,10 +32,7 @@ export function createNativeServices({
   return {
     ...entryServices,
     appVersion: version,
-    locale: {
-      languageTag: getLocales()[0].languageTag,
-      uses24HourClock: uses24HourClock(),
-    },
+    locale: getDeviceLocale(),
     deviceCurrency: getCurrencies()[0],
     http: createHttpClient(apiUrl),
     files: fileService,
