@@ -10,7 +10,8 @@ function getReleaseApiUrl() {
         'without credentials, query or fragment. See docs/store-release.md.',
     );
   }
-  return url.href;
+  // The app appends paths that start with a slash.
+  return url.href.replace(/\/+$/, '');
 }
 
 /** metro.config.js keys the transform cache on the same variable. */

@@ -25,6 +25,13 @@ describe('release API address', () => {
     );
   });
 
+  it.each(['https://localhost', 'https://localhost/'])(
+    'has no trailing slash when it is %s',
+    apiUrl => {
+      expect(compileReleaseEntry(apiUrl)).toContain('"https://localhost"');
+    },
+  );
+
   it.each([
     undefined,
     '',
