@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import {
@@ -15,6 +16,10 @@ const library = jest.mocked(BackgroundFetch);
 
 beforeEach(() => {
   jest.clearAllMocks();
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
 });
 
 it('finishes a fetch event only after its task', async () => {
@@ -38,12 +43,23 @@ it('finishes a fetch event whose task fails', async () => {
   expect(library.finish).toHaveBeenCalledWith('fetch');
 });
 
+it('runs the headless task for a fetch event on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const task = jest.fn().mockResolvedValue(undefined);
+  registerHeadlessTask(task);
+
+  await library.configure.mock.calls[0][1]('fetch');
+
+  expect(task).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   [false, 1],
   [true, 0],
 ])(
-  'runs a headless event with timeout %p %i times, and finishes it',
+  'runs an Android headless event with timeout %p %i times, and finishes it',
   async (timeout, expectedRunCount) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const task = jest.fn().mockResolvedValue(undefined);
     registerHeadlessTask(task);
 

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import type {BackgroundService} from '../services/BackgroundService';
@@ -35,8 +36,14 @@ export const backgroundService: BackgroundService = {
   },
 };
 
-/** Android runs `task`, instead of the scheduled one, when the app has no UI. */
+/** Registers `task` for the launches in which the app has no UI. */
 export function registerHeadlessTask(task: () => Promise<void>): void {
+  if (Platform.OS === 'ios') {
+    // iOS has no headless mode, and without a scene no screen mounts to schedule
+    // `task`. The call rejects when Background App Refresh is disabled.
+    backgroundService.scheduleTask(task).catch(() => undefined);
+    return;
+  }
   BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
     timeout ? BackgroundFetch.finish(taskId) : runTask(taskId, task),
   );
