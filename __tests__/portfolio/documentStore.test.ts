@@ -43,6 +43,17 @@ describe('generations', () => {
     expect(disk.get('documents/notes.1.archived')).toBe(TRUNCATED);
   });
 
+  it('reads one file in a save', async () => {
+    const {files, store} = await launchStore(createDisk(TWO_GENERATIONS));
+    const firstStep = files.operations.length;
+
+    await store.save(['new']);
+
+    expect(
+      files.operations.slice(firstStep).filter(({type}) => type === 'readFile'),
+    ).toHaveLength(1);
+  });
+
   it('does not fall back to an older one when a read fails', async () => {
     const {files, store} = await launchStore(createDisk(TWO_GENERATIONS));
     files.selectFault = ({path}) =>

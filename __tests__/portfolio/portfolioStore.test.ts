@@ -148,6 +148,22 @@ describe.each([
     ]);
   });
 
+  it.each(['reject', 'truncate'] as const)(
+    'keeps that status when the write of a replacement fails with %s',
+    async fault => {
+      const {services, store} = await launchOnFile();
+      services.files.selectFault = ({type}) =>
+        type === 'writeFile' ? fault : undefined;
+
+      await expect(
+        store.dispatch(replacePortfolio(EMPTY_PORTFOLIO)),
+      ).rejects.toThrow(/no space left|incompletely/);
+
+      const relaunched = await launchStore(services);
+      expect(selectPortfolioStatus(relaunched.getState())).toBe(status);
+    },
+  );
+
   it('deletes the file and becomes ready', async () => {
     const {services, store} = await launchOnFile();
 

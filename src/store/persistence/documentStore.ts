@@ -19,6 +19,8 @@ export interface DocumentStore<T> {
   load(): Promise<LoadResult<T>>;
   /** Rejects unless the last `load` found a usable document, or none at all. */
   save(data: T): Promise<void>;
+  /** Like `archiveAll` and `save`, but archives nothing until `data` is on disk. */
+  replace(data: T): Promise<void>;
   /** Keeps every generation under another name, and starts an empty document. */
   archiveAll(): Promise<void>;
   /** Deletes every generation, and every temporary and archived file. */
@@ -117,24 +119,6 @@ export function createDocumentStore<T>(
     }
   }
 
-  async function writeGeneration(
-    generation: number,
-    text: string,
-  ): Promise<void> {
-    const name = getFileName(generation);
-    const temporaryName = getFileName(generation, 'tmp');
-    await files.writeFile(DIRECTORY, temporaryName, text);
-    await verifyFile(temporaryName, text);
-    try {
-      await files.moveFile(DIRECTORY, temporaryName, name);
-      await verifyFile(name, text);
-    } catch (error) {
-      // The save is reported as failed, so the next launch must not load it.
-      await files.deleteFile(DIRECTORY, name).catch(() => undefined);
-      throw error;
-    }
-  }
-
   /** Keeps the current generation, the previous one and the archives. */
   async function deleteObsoleteFiles(): Promise<void> {
     const keptNames = [validGeneration, validGeneration - 1].map(generation =>
@@ -145,6 +129,35 @@ export function createDocumentStore<T>(
         await files.deleteFile(DIRECTORY, name);
       }
     }
+  }
+
+  /** Returns the text that it wrote. */
+  async function writeTemporaryFile(
+    generation: number,
+    data: T,
+  ): Promise<string> {
+    const text = JSON.stringify({version: format.version, data});
+    await files.writeFile(DIRECTORY, getFileName(generation, 'tmp'), text);
+    return text;
+  }
+
+  /** One read after the move verifies both the write and the move. */
+  async function commitGeneration(
+    generation: number,
+    text: string,
+  ): Promise<void> {
+    const name = getFileName(generation);
+    try {
+      await files.moveFile(DIRECTORY, getFileName(generation, 'tmp'), name);
+      await verifyFile(name, text);
+    } catch (error) {
+      // The save is reported as failed, so the next launch must not load it.
+      await files.deleteFile(DIRECTORY, name).catch(() => undefined);
+      throw error;
+    }
+    validGeneration = generation;
+    // The data is stored; the next save retries a failed clean-up.
+    await deleteObsoleteFiles().catch(() => undefined);
   }
 
   return {
@@ -165,11 +178,20 @@ export function createDocumentStore<T>(
           throw new Error(`Document ${format.name} is not loaded.`);
         }
         await archiveAfter(validGeneration);
-        const text = JSON.stringify({version: format.version, data});
-        await writeGeneration(validGeneration + 1, text);
-        validGeneration += 1;
-        // The data is stored; the next save retries a failed clean-up.
-        await deleteObsoleteFiles().catch(() => undefined);
+        const generation = validGeneration + 1;
+        const text = await writeTemporaryFile(generation, data);
+        await commitGeneration(generation, text);
+      }),
+
+    replace: data =>
+      enqueue(async () => {
+        const [newestGeneration = 0] = await listGenerations();
+        const generation = newestGeneration + 1;
+        const text = await writeTemporaryFile(generation, data);
+        await verifyFile(getFileName(generation, 'tmp'), text);
+        await archiveAfter(0);
+        await commitGeneration(generation, text);
+        isWritable = true;
       }),
 
     archiveAll: () =>

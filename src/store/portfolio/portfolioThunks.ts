@@ -62,7 +62,7 @@ export function updatePortfolio(
     );
 }
 
-/** Like `updatePortfolio`, but first archives a document that did not load. */
+/** Like `updatePortfolio`, but archives a document that did not load. */
 export function replacePortfolio(
   replacement: Portfolio,
 ): AppThunk<Promise<void>> {
@@ -70,10 +70,11 @@ export function replacePortfolio(
     dispatch(
       runExclusively(async store => {
         const portfolio = PORTFOLIO_FORMAT.parse(replacement);
-        if (selectPortfolioStatus(getState()) !== 'ready') {
-          await store.archiveAll();
+        if (selectPortfolioStatus(getState()) === 'ready') {
+          await store.save(portfolio);
+        } else {
+          await store.replace(portfolio);
         }
-        await store.save(portfolio);
         dispatch(portfolioStored(portfolio));
       }),
     );
