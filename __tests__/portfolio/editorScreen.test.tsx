@@ -153,6 +153,46 @@ describe('a stored holding', () => {
     expect(screen.getByLabelText('Total price')).toHaveDisplayValue('100');
   });
 
+  it('converts its price when Total is chosen', async () => {
+    await openPortfolio(createPortfolio({quantity: 2, pricePerUnit: 1800}));
+    await pressControl('button', /^1 oz bar,/);
+
+    await pressControl('radio', 'Total');
+
+    expect(screen.getByLabelText('Total price')).toHaveDisplayValue('3600');
+  });
+
+  it('keeps its exact price when Per unit is chosen', async () => {
+    const {services} = await openPortfolio(boughtForTotal);
+    await pressControl('button', /^1 oz bar,/);
+
+    await pressControl('radio', 'Per unit');
+    await pressControl('button', 'Save');
+
+    expect(await readStoredPortfolio(services)).toEqual(boughtForTotal);
+  });
+
+  it('gets its price back when Gift is saved on and then off', async () => {
+    const {services} = await openPortfolio(boughtForTotal);
+
+    for (let editCount = 0; editCount < 2; editCount++) {
+      await pressControl('button', /^1 oz bar,/);
+      await pressControl('switch', 'Gift');
+      await pressControl('button', 'Save');
+    }
+
+    expect(await readStoredPortfolio(services)).toEqual(boughtForTotal);
+  });
+
+  it("does not pass a coin's fixed karat on to another unit", async () => {
+    await openPortfolio(createPortfolio({unitType: 'krugerrand', karat: 22}));
+    await pressControl('button', /^Krugerrand,/);
+
+    await selectOption('Unit', '1 oz bar');
+
+    expect(screen.getByTestId('holding-value')).toHaveTextContent('$2,000.00');
+  });
+
   it('is deleted after a confirmation', async () => {
     await openPortfolio(boughtForTotal);
     await pressControl('button', /^1 oz bar,/);

@@ -13,6 +13,7 @@ import {useAmountFormatter} from '../hooks/useAmountFormatter';
 import {CurrencyField} from '../shared/CurrencyField';
 import {NumberField} from '../shared/NumberField';
 import {type PriceMode, useHoldingField} from './holdingValues';
+import type {HoldingDraft} from './useHoldingReader';
 
 const PRICE_MODES: readonly PriceMode[] = ['perUnit', 'total'];
 const GRAM_DECIMALS = 3;
@@ -20,11 +21,16 @@ const GRAM_DECIMALS = 3;
 interface HoldingFieldsProps {
   /** Above 0, it locks every field but the quantity and the note. */
   soldQuantity: number;
+  storedPriceTexts: HoldingDraft['storedPriceTexts'];
   /** Hides the stored quantity and price. */
   isMasked: boolean;
 }
 
-export function HoldingFields({soldQuantity, isMasked}: HoldingFieldsProps) {
+export function HoldingFields({
+  soldQuantity,
+  storedPriceTexts,
+  isMasked,
+}: HoldingFieldsProps) {
   const {t} = useTranslation(['portfolio', 'common']);
   const {formatQuantity} = useFormatter();
   const amounts = useAmountFormatter();
@@ -58,6 +64,14 @@ export function HoldingFields({soldQuantity, isMasked}: HoldingFieldsProps) {
     label: t('common:karat', {karat: value}),
     detail: getFinenessLabel(value),
   }));
+
+  // A stored price is converted. A typed price stays, and takes the new meaning.
+  function changePriceMode(mode: PriceMode): void {
+    priceMode.onChange(mode);
+    if (storedPriceTexts) {
+      price.onChange(storedPriceTexts[mode]);
+    }
+  }
 
   return (
     <>
@@ -98,7 +112,7 @@ export function HoldingFields({soldQuantity, isMasked}: HoldingFieldsProps) {
             label: t(`editor.${value}`),
           }))}
           value={priceMode.value}
-          onChange={priceMode.onChange}
+          onChange={changePriceMode}
         />
       )}
       {!isGift.value && (

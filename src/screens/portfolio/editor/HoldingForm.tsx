@@ -62,7 +62,7 @@ export function HoldingForm({holding, sales, prefill}: HoldingFormProps) {
       ? createStoredValues(holding, formatInput)
       : createNewValues(prefill, currency, today, formatInput),
   );
-  const readDraft = useHoldingReader(holding, initialValues);
+  const readDraft = useHoldingReader(holding);
   const [firstSaleDate] = sales.map(sale => sale.soldAt).sort();
   const saleFacts =
     sales.length > 0
@@ -108,6 +108,7 @@ export function HoldingForm({holding, sales, prefill}: HoldingFormProps) {
             )}
             <HoldingFields
               soldQuantity={holding ? getSoldQuantity(holding).toNumber() : 0}
+              storedPriceTexts={readDraft(values).storedPriceTexts}
               isMasked={isHidden && holding !== undefined}
             />
             <HoldingPreview values={values} draft={readDraft(values)} />

@@ -8,7 +8,7 @@ import {
   MAX_QUANTITY_DECIMALS,
 } from '../../../domain/portfolio/quantity';
 import type {Holding} from '../../../domain/portfolio/types';
-import type {UnitType} from '../../../domain/units';
+import {UNITS, type UnitType} from '../../../domain/units';
 import type {HoldingPrefill} from '../../../navigation/routes';
 import {defineFormField} from '../hooks/useFormField';
 
@@ -59,6 +59,20 @@ export function createNewValues(
   };
 }
 
+/** Returns the stored price of `quantity` units as the price field shows it. */
+export function formatStoredPrice(
+  {pricePerUnit}: Holding,
+  quantity: number,
+  priceMode: PriceMode,
+  formatInput: FormatInput,
+): string {
+  const price =
+    priceMode === 'total'
+      ? Number((pricePerUnit * quantity).toPrecision(EXACT_DIGITS))
+      : pricePerUnit;
+  return formatInput(price, MAX_QUANTITY_DECIMALS);
+}
+
 /**
  * A unit price such as 100 / 3 came from a total, and is shown as that total.
  * After a sale the unit price is fixed, so a total would not follow the quantity.
@@ -71,16 +85,16 @@ export function createStoredValues(
   const {currency, purchasedAt, isGift, note} = holding;
   const isTotal =
     !hasSupportedPrecision(pricePerUnit) && getSoldQuantity(holding).eq(0);
-  const price = isTotal
-    ? Number((pricePerUnit * quantity).toPrecision(EXACT_DIGITS))
-    : pricePerUnit;
+  const priceMode = isTotal ? 'total' : 'perUnit';
   return {
     unitType,
     quantity: formatInput(quantity),
-    karat,
-    priceMode: isTotal ? 'total' : 'perUnit',
+    karat: UNITS[unitType].fixedKarat === undefined ? karat : PURE_KARAT,
+    priceMode,
     price:
-      isGift && price === 0 ? '' : formatInput(price, MAX_QUANTITY_DECIMALS),
+      isGift && pricePerUnit === 0
+        ? ''
+        : formatStoredPrice(holding, quantity, priceMode, formatInput),
     currency,
     purchasedAt,
     isGift,

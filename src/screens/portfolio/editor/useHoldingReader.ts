@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {useTranslation} from 'react-i18next';
 
+import {useFormatter} from '../../../context/FormatterContext';
 import {validateDate} from '../../../domain/calendarDate';
 import {NUMBER_LIMITS} from '../../../domain/numberInput';
 import {getSoldQuantity} from '../../../domain/portfolio/holdings';
@@ -16,26 +17,32 @@ import {useToday} from '../../../hooks/useClock';
 import {type TypedNumber, useNumberInput} from '../../../hooks/useNumberInput';
 import {useAmountFormatter} from '../hooks/useAmountFormatter';
 import {useQuantityInput} from '../hooks/useQuantityInput';
-import type {HoldingValues} from './holdingValues';
+import {
+  formatStoredPrice,
+  type HoldingValues,
+  type PriceMode,
+} from './holdingValues';
 
-/** What the values of the form amount to. An invalid number is undefined. */
+/** The parsed values of the form. An invalid number is undefined. */
 export interface HoldingDraft {
   karat: number;
   quantity: number | undefined;
   /** `quantity` without what sales have consumed. */
   remainingQty: number | undefined;
   pricePerUnit: number | undefined;
+  /** The stored price in each mode. Set until the user types another price. */
+  storedPriceTexts: Record<PriceMode, string> | undefined;
   errors: Partial<Record<keyof HoldingValues, string>>;
   /** Set when there is no error. */
   input: HoldingInput | undefined;
 }
 
-/** `holding` is the one being edited; `initialValues` were created from it. */
+/** `holding` is the one being edited, or undefined for a new one. */
 export function useHoldingReader(
   holding: Holding | undefined,
-  initialValues: HoldingValues,
 ): (values: HoldingValues) => HoldingDraft {
   const {t} = useTranslation(['portfolio', 'common']);
+  const {formatInput} = useFormatter();
   const today = useToday();
   const readNumber = useNumberInput();
   const readTypedQuantity = useQuantityInput();
@@ -56,25 +63,34 @@ export function useHoldingReader(
       : {errorMessage: t('fields.tooManyDigits')};
   }
 
+  function findStoredPriceTexts(
+    {price, priceMode}: HoldingValues,
+    quantity: number | undefined,
+  ): HoldingDraft['storedPriceTexts'] {
+    if (!holding) {
+      return undefined;
+    }
+    const unitCount = quantity ?? holding.quantity;
+    const texts = {
+      perUnit: formatStoredPrice(holding, unitCount, 'perUnit', formatInput),
+      total: formatStoredPrice(holding, unitCount, 'total', formatInput),
+    };
+    return price === texts[priceMode] ? texts : undefined;
+  }
+
   function readUnitPrice(
     values: HoldingValues,
     quantity: number | undefined,
   ): Partial<TypedNumber> {
-    const isPerUnit = values.priceMode === 'perUnit';
-    const isUnchanged =
-      values.isGift === initialValues.isGift &&
-      values.price === initialValues.price &&
-      values.priceMode === initialValues.priceMode &&
-      (isPerUnit || quantity === holding?.quantity);
+    if (values.isGift) {
+      return {value: holding?.pricePerUnit ?? 0};
+    }
     // The text is rounded, so reading it back could alter the stored price.
-    if (holding && isUnchanged) {
+    if (holding && findStoredPriceTexts(values, quantity)) {
       return {value: holding.pricePerUnit};
     }
-    if (values.isGift) {
-      return {value: 0};
-    }
     const price = readNumber(values.price, 'price');
-    if (price.value === undefined || isPerUnit) {
+    if (price.value === undefined || values.priceMode === 'perUnit') {
       return price;
     }
     if (quantity === undefined) {
@@ -126,6 +142,14 @@ export function useHoldingReader(
         : undefined;
     const remainingQty =
       quantity && new Big(quantity).minus(soldQuantity).toNumber();
-    return {karat, quantity, remainingQty, pricePerUnit, errors, input};
+    return {
+      karat,
+      quantity,
+      remainingQty,
+      pricePerUnit,
+      storedPriceTexts: findStoredPriceTexts(values, quantity),
+      errors,
+      input,
+    };
   };
 }
