@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import type {Portfolio} from '../../src/domain/portfolio/types';
 import type {AppServices} from '../../src/services/AppServices';
@@ -55,11 +55,13 @@ export async function pickDate(date: string): Promise<void> {
   await advanceTime();
 }
 
-/** Presses twice before any promise settles. */
+/** Presses twice before React renders again. */
 export async function pressTwice(name: string): Promise<void> {
   const button = screen.getByRole('button', {name});
-  fireEvent.press(button);
-  fireEvent.press(button);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await advanceTime();
 }
 

@@ -3,8 +3,7 @@ import {screen} from '@testing-library/react-native';
 import type {FakeServices} from '../../dev/fakes/createFakeServices';
 import {EMPTY_PORTFOLIO} from '../../src/domain/portfolio/holdings';
 import {encodeBackup} from '../../src/domain/transfer/backup';
-import {createDocumentStore} from '../../src/store/persistence/documentStore';
-import {PORTFOLIO_FORMAT} from '../../src/store/portfolio/portfolioFormat';
+import {pressTwice, readStoredPortfolio} from '../portfolio/screenSteps';
 import {pressControl, renderApp} from '../support/renderApp';
 import {createTestEnvironment, NOW} from '../support/testServices';
 import {buildHolding, HEADER, PORTFOLIO, seedPortfolio} from './support';
@@ -34,11 +33,6 @@ async function chooseFile(name: string, text: string, size = text.length) {
   await pressControl('button', 'Import');
   await pressControl('button', 'Choose a file');
   return readText;
-}
-
-async function loadStoredPortfolio() {
-  return (await createDocumentStore(services.files, PORTFOLIO_FORMAT).load())
-    .data;
 }
 
 function failOperations(type: string, fault: 'reject' | 'truncate') {
@@ -92,7 +86,7 @@ describe('backup import', () => {
     expect(
       screen.getByText(/replaces the 2 holdings and 1 sale/),
     ).toBeOnTheScreen();
-    expect(await loadStoredPortfolio()).toEqual(PORTFOLIO);
+    expect(await readStoredPortfolio(services)).toEqual(PORTFOLIO);
   });
 
   it('replaces the portfolio', async () => {
@@ -101,7 +95,7 @@ describe('backup import', () => {
 
     await pressControl('button', 'Replace with this backup');
 
-    expect(await loadStoredPortfolio()).toEqual(OTHER_PORTFOLIO);
+    expect(await readStoredPortfolio(services)).toEqual(OTHER_PORTFOLIO);
   });
 
   it('restores the earlier portfolio on undo', async () => {
@@ -111,7 +105,7 @@ describe('backup import', () => {
 
     await pressControl('button', 'Undo import');
 
-    expect(await loadStoredPortfolio()).toEqual(PORTFOLIO);
+    expect(await readStoredPortfolio(services)).toEqual(PORTFOLIO);
   });
 
   it('keeps the portfolio when the write fails', async () => {
@@ -122,7 +116,7 @@ describe('backup import', () => {
     await pressControl('button', 'Replace with this backup');
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
-    expect(await loadStoredPortfolio()).toEqual(PORTFOLIO);
+    expect(await readStoredPortfolio(services)).toEqual(PORTFOLIO);
   });
 });
 
@@ -135,10 +129,19 @@ describe('spreadsheet import', () => {
     await pressControl('radio', 'Feb 1, 2020');
     await pressControl('button', 'Add 1 holding');
 
-    expect((await loadStoredPortfolio())?.holdings).toMatchObject([
+    expect((await readStoredPortfolio(services))?.holdings).toMatchObject([
       ...PORTFOLIO.holdings,
       {quantity: 5, purchasedAt: '2020-02-01'},
     ]);
+  });
+
+  it('adds the rows once for a double tap', async () => {
+    await openSettings(EMPTY_PORTFOLIO);
+    await chooseFile('gold.csv', `${HEADER}\n2020-02-01,5,g,22K,45,EUR`);
+
+    await pressTwice('Add 1 holding');
+
+    expect((await readStoredPortfolio(services))?.holdings).toHaveLength(1);
   });
 
   it('shows an error with its row and column', async () => {
@@ -187,7 +190,7 @@ describe('delete all', () => {
     await pressControl('button', 'Delete all data');
     await pressControl('button', 'Cancel');
 
-    expect(await loadStoredPortfolio()).toEqual(PORTFOLIO);
+    expect(await readStoredPortfolio(services)).toEqual(PORTFOLIO);
   });
 
   it('stays open with a message when a file cannot be deleted', async () => {

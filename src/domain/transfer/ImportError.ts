@@ -8,6 +8,7 @@ export type ImportErrorCode =
   | 'missingPrice'
   | 'missingDate'
   | 'duplicateColumn'
+  | 'twoQuantities'
   | 'unclosedQuote'
   | 'tooManyRows'
   | 'tooManyHoldings'

@@ -1,8 +1,8 @@
 export const transfer = {
-  holdingCount_one: '{{count, number}} holding',
-  holdingCount_other: '{{count, number}} holdings',
-  saleCount_one: '{{count, number}} sale',
-  saleCount_other: '{{count, number}} sales',
+  holdingCount_one: '{{count, number}}\u00a0holding',
+  holdingCount_other: '{{count, number}}\u00a0holdings',
+  saleCount_one: '{{count, number}}\u00a0sale',
+  saleCount_other: '{{count, number}}\u00a0sales',
   records: '{{holdings}} and {{sales}}',
   notLoaded:
     'The holdings on this phone could not be opened. See the Portfolio tab.',
@@ -151,7 +151,8 @@ export const transfer = {
       'This row has more cells than the header. Put quotes around a value that has a comma or semicolon in it.',
     unknownUnit:
       'Not a unit we know. Use one like oz, g, tola, 1 oz bar or Krugerrand.',
-    noUnit: 'Add a Unit column, or write the unit here, like 10 g.',
+    noUnit:
+      'Add a Unit column, or write the row’s total weight here, like 10 g.',
     unitMismatch: 'This is for a different unit than the rest of the row.',
     unknownKarat: 'Use a whole karat from 9 to 24, or its hallmark, like 916.',
     fixedKarat:
@@ -162,7 +163,8 @@ export const transfer = {
     unknownFlag: 'Write yes or no.',
     noteTooLong: 'A note can have up to {{noteLimit}} characters.',
     remainingTooLarge: 'Cannot be more than the quantity bought.',
-    otherMetal: 'Troyline tracks gold only. Remove this row.',
+    otherMetal:
+      'Troyline tracks gold only. Remove this row or, if it is gold, write “gold” in this cell.',
     sale: 'Only gold that you still hold can be imported. Remove sales, and the gold that they sold.',
   },
   fileErrors: {
@@ -181,6 +183,8 @@ export const transfer = {
     missingDate: 'This file needs a column named Date.',
     duplicateColumn:
       'The columns “{{first}}” and “{{second}}” could mean the same thing. Rename or remove one.',
+    twoQuantities:
+      'The columns “{{first}}” and “{{second}}” both give a quantity. Keep one, with each row’s total weight (pieces × weight), and use a Total price column.',
     unclosedQuote:
       'Row {{row}} has a quotation mark that is out of place or never closed.',
     tooManyRows: 'This file is over the limit of {{limit, number}} rows.',

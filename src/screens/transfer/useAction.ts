@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 
 import {useServices} from '../../context/ServicesContext';
 
@@ -14,13 +14,16 @@ interface Action {
 /** Tracks the progress and the failure of a control's asynchronous work. */
 export function useAction(describeError: (error: unknown) => string): Action {
   const {haptics} = useServices();
+  // A second tap can arrive before the render that disables the control.
+  const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function runAction(operation: () => Promise<void>): Promise<void> {
-    if (isBusy) {
+    if (isRunning.current) {
       return;
     }
+    isRunning.current = true;
     setIsBusy(true);
     setErrorMessage(undefined);
     try {
@@ -29,6 +32,7 @@ export function useAction(describeError: (error: unknown) => string): Action {
       haptics.playEffect('error');
       setErrorMessage(describeError(error));
     } finally {
+      isRunning.current = false;
       setIsBusy(false);
     }
   }

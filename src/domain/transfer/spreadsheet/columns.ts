@@ -9,7 +9,7 @@ const FIELD_NAMES = {
   remaining: 'remaining, remaining qty, remaining quantity',
   karat: 'karat, carat, k, kt, ct, purity, fineness',
   unitPrice:
-    'price per unit, unit price, price/unit, price each, cost per unit, unit cost, purchase price per unit, rate',
+    'price per unit, unit price, price/unit, price each, cost each, cost per unit, unit cost, purchase price per unit, rate',
   totalPrice:
     'total, total price, total cost, total paid, total amount, amount paid',
   /** A price that may be per unit or in total. */
@@ -17,7 +17,9 @@ const FIELD_NAMES = {
   currency: 'currency, ccy, currency code',
   date: 'date, purchase date, date of purchase, date purchased, purchased, purchased at, purchased on, bought, bought on, date bought, buy date, acquired, date acquired',
   gift: 'gift, is gift, gift?, gifted',
-  note: 'note, comment, memo, remark, description, item, name, product',
+  note: 'note, comment, memo, remark',
+  /** Names the piece: it can give the unit or the metal, and joins the note. */
+  item: 'item, description, name, product, coin',
   metal: 'metal',
   action: 'action, transaction, transaction type, side, buy/sell, status, type',
   saleDate: 'sale date, date sold, sold at, sold on, sell date',
@@ -42,11 +44,12 @@ export interface Columns extends Partial<Record<Field, Column>> {
   quantity: Column;
   /** Every column whose text goes into the note. */
   notes: Column[];
-  /** Every column that can mark a row as a sale or as another metal. */
+  /** Every column that can mark a row as a sale, a gift or another metal. */
   markers: Column[];
 }
 
-const MARKER_FIELDS: readonly Field[] = ['metal', 'action', 'saleDate'];
+export const NOTE_FIELDS: readonly Field[] = ['note', 'item'];
+const MARKER_FIELDS: readonly Field[] = ['item', 'metal', 'action', 'saleDate'];
 
 type ColumnMeaning = Omit<Column, 'index' | 'header'>;
 
@@ -105,14 +108,16 @@ export function mapColumns(headers: string[]): Columns {
     const meaning = parseHeader(header);
     return meaning ? {...meaning, index, header} : [];
   });
-  const notes = known.filter(({field}) => field === 'note');
+  const notes = known.filter(({field}) => NOTE_FIELDS.includes(field));
   const markers = known.filter(({field}) => MARKER_FIELDS.includes(field));
 
   const byField: Partial<Record<Field, Column>> = {};
   for (const column of known) {
     const earlier = byField[column.field];
     if (earlier && !notes.includes(column) && !markers.includes(column)) {
-      throw new ImportError('duplicateColumn', {
+      const code =
+        column.field === 'quantity' ? 'twoQuantities' : 'duplicateColumn';
+      throw new ImportError(code, {
         first: earlier.header,
         second: column.header,
       });

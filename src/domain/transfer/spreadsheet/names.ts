@@ -4,7 +4,7 @@ import {
   type CurrencyCode,
 } from '../../currency';
 import {getFineness, KARATS, PURE_KARAT} from '../../karat';
-import {UNIT_TYPES, type UnitType} from '../../units';
+import {getFineOunces, UNIT_TYPES, UNITS, type UnitType} from '../../units';
 
 /** Removes case, spacing, punctuation and a plural `s` from a name. */
 export function toNameKey(name: string): string {
@@ -64,6 +64,24 @@ export function parseUnit(text: string): UnitType | undefined {
   // The name key has no punctuation, so "1.0 oz bar" would equal "10 oz bar".
   const hasFraction = /[.,/]\d/.test(text);
   return hasFraction ? undefined : UNITS_BY_NAME.get(toNameKey(text));
+}
+
+/** True for a coin with exactly one troy ounce of fine gold. */
+export function isOunceCoin(unitType: UnitType): boolean {
+  const {kind, fixedKarat = PURE_KARAT} = UNITS[unitType];
+  const fineOunces = getFineOunces(1, unitType, fixedKarat);
+  return kind === 'coin' && Math.abs(fineOunces - 1) < 1e-9;
+}
+
+const ONE_OUNCE_AFFIX = /^1 ?oz\b|\s1 ?oz$/i;
+const GENERIC_ITEM_WORDS = /\b(gold|bullion|coins?)\b/gi;
+
+/** Reads a unit from a product name such as `1 oz Gold Krugerrand Coin`. */
+export function parseItemUnit(text: string): UnitType | undefined {
+  const parseName = (name: string) =>
+    parseUnit(name) ?? parseUnit(name.replace(GENERIC_ITEM_WORDS, ''));
+  const coin = parseName(text.replace(ONE_OUNCE_AFFIX, ''));
+  return coin && isOunceCoin(coin) ? coin : parseName(text);
 }
 
 const CURRENCY_NAMES: Record<CurrencyCode, string> = {

@@ -1,16 +1,12 @@
-import {KARATS, PURE_KARAT} from '../../karat';
-import {
-  type HoldingInput,
-  isKaratAllowed,
-  isNoteLengthValid,
-} from '../../portfolio/schema';
-import {UNITS, type UnitType} from '../../units';
+import {type HoldingInput, isNoteLengthValid} from '../../portfolio/schema';
+import type {UnitType} from '../../units';
 import {unescapeFormula} from '../formulaEscape';
 import type {CellReader} from './CellReader';
-import {parseFlag, parseKarat, parseUnit} from './names';
+import {parseFlag} from './names';
 import {readDate} from './readDate';
-import {type QuantityCell, readQuantity} from './readNumber';
+import {readQuantity} from './readNumber';
 import {readPrice} from './readPrice';
+import {findNominalCoin, readKarat, readUnit} from './readUnit';
 
 export interface ImportedRow {
   /** Its `quantity` is what the user still holds: 0 for a fully sold row. */
@@ -20,6 +16,7 @@ export interface ImportedRow {
 
 const NOTE_SEPARATOR = ' · ';
 const SALE_WORDS = /\b(sell|sold|sale|closed)\b/i;
+const GIFT_WORD = /^gift$/i;
 const GOLD_WORDS = /gold|^x?au$/i;
 const OTHER_METAL_WORDS = /\b(silver|platinum|palladium)\b/i;
 
@@ -29,82 +26,27 @@ function checkMarkers(reader: CellReader): void {
     if (text === '') {
       continue;
     }
-    if (column.field === 'saleDate' || SALE_WORDS.test(text)) {
+    const {field} = column;
+    if (field === 'saleDate' || (field !== 'item' && SALE_WORDS.test(text))) {
       reader.reportError('sale', column);
     } else if (
-      column.field === 'metal'
-        ? !GOLD_WORDS.test(text)
-        : OTHER_METAL_WORDS.test(text)
+      !GOLD_WORDS.test(text) &&
+      (field === 'metal' || OTHER_METAL_WORDS.test(text))
     ) {
       reader.reportError('otherMetal', column);
     }
   }
 }
 
-/** Without a Unit column, an item name such as `Krugerrand` gives the unit. */
-function findUnitInNotes(reader: CellReader): UnitType | undefined {
-  const {notes, markers} = reader.table.columns;
-  return [...notes, ...markers]
-    .map(column => reader.parseOnce(parseUnit, reader.getText(column)))
-    .find(Boolean);
-}
-
-function readUnit(
-  reader: CellReader,
-  quantity: QuantityCell | undefined,
-): UnitType | undefined {
-  const {columns} = reader.table;
-  const text = reader.getText(columns.unit);
-  if (text) {
-    const unitType = reader.parseOnce(parseUnit, text);
-    if (unitType && quantity?.unitType && quantity.unitType !== unitType) {
-      return reader.reportError('unitMismatch', columns.quantity);
-    }
-    return unitType ?? reader.reportError('unknownUnit', columns.unit);
-  }
-  if (columns.unit) {
-    return quantity?.unitType ?? reader.reportError('empty', columns.unit);
-  }
-  return (
-    quantity &&
-    (quantity.unitType ??
-      findUnitInNotes(reader) ??
-      reader.reportError('noUnit', columns.quantity))
-  );
-}
-
-function readKarat(
-  reader: CellReader,
-  unitType: UnitType | undefined,
-): number | undefined {
-  const {karat: column, quantity} = reader.table.columns;
-  const text = reader.getText(column);
-  if (text) {
-    const karat = reader.parseOnce(parseKarat, text);
-    if (karat && unitType && !isKaratAllowed(unitType, karat)) {
-      return reader.reportError('fixedKarat', column);
-    }
-    return karat ?? reader.reportError('unknownKarat', column);
-  }
-  if (!unitType) {
-    return undefined;
-  }
-  const {kind, fixedKarat = PURE_KARAT} = UNITS[unitType];
-  if (kind !== 'weight') {
-    return fixedKarat;
-  }
-  return column
-    ? reader.reportError('empty', column)
-    : reader.askQuestion('karat', KARATS, quantity);
-}
-
 function readGiftFlag(reader: CellReader): boolean | undefined {
-  const column = reader.table.columns.gift;
+  const {gift: column, markers} = reader.table.columns;
   const text = reader.getText(column);
+  if (text === '') {
+    return markers.some(marker => GIFT_WORD.test(reader.getText(marker)));
+  }
   return (
-    text !== '' &&
-    (reader.parseOnce(parseFlag, text) ??
-      reader.reportError('unknownFlag', column))
+    reader.parseOnce(parseFlag, text) ??
+    reader.reportError('unknownFlag', column)
   );
 }
 
@@ -127,11 +69,8 @@ function readRemaining(
   unitType: UnitType,
 ): number | undefined {
   const column = reader.table.columns.remaining;
-  if (!column) {
-    return purchased;
-  }
   // A dash is how accounting formats show 0, so only a blank means "none sold".
-  if (!reader.row.cells[column.index]?.trim()) {
+  if (!column || !reader.row.cells[column.index]?.trim()) {
     return purchased;
   }
   const cell = readQuantity(reader, column);
@@ -177,9 +116,13 @@ export function readRow(reader: CellReader): ImportedRow | undefined {
     return undefined;
   }
   const {pricePerUnit, currency} = price;
+  const coin =
+    unitType === 'oz'
+      ? findNominalCoin(reader, purchased.value, karat)
+      : undefined;
   return {
     holding: {
-      unitType,
+      unitType: coin ?? unitType,
       quantity,
       karat,
       pricePerUnit,

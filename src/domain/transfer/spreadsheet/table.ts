@@ -2,7 +2,13 @@ import Papa from 'papaparse';
 
 import {ImportError} from '../ImportError';
 import {MAX_SPREADSHEET_ROWS} from '../limits';
-import {type Column, type Columns, mapColumns, parseHeader} from './columns';
+import {
+  type Column,
+  type Columns,
+  mapColumns,
+  NOTE_FIELDS,
+  parseHeader,
+} from './columns';
 
 export interface Row {
   /** As a spreadsheet numbers it: from 1, with title and empty rows counted. */
@@ -71,7 +77,7 @@ export function getCellText(row: Row, column: Column | undefined): string {
 }
 
 /** True for a total, a caption or a repeated header. None has a purchase date. */
-function isDecoration(row: Row, columns: Columns): boolean {
+function isNonDataRow(row: Row, columns: Columns): boolean {
   const dateText = getCellText(row, columns.date);
   if (dateText === columns.date.header) {
     return true;
@@ -90,11 +96,13 @@ function isDecoration(row: Row, columns: Columns): boolean {
 
 /**
  * Some programs end every row but the header with a delimiter. An unquoted
- * `1,800` looks the same, except that its last digits land in a text column.
+ * `1,800` looks the same, except that its last digits are in a text column.
  */
 function hasTrailingDelimiter(rows: Row[], headers: string[]): boolean {
   const textIndexes = headers.flatMap((header, index) =>
-    index > 0 && (parseHeader(header)?.field ?? 'note') === 'note' ? index : [],
+    index > 0 && NOTE_FIELDS.includes(parseHeader(header)?.field ?? 'note')
+      ? index
+      : [],
   );
   return rows.every(
     ({cells}) =>
@@ -143,7 +151,7 @@ export function parseTable(csvText: string): Table {
   const rows: Row[] = [];
   const skippedRowNumbers: number[] = [];
   for (const row of bodyRows) {
-    if (isDecoration(row, columns)) {
+    if (isNonDataRow(row, columns)) {
       skippedRowNumbers.push(row.rowNumber);
     } else {
       rows.push(row);
