@@ -5,13 +5,13 @@ from troyline.market.schemas import Instrument, InstrumentKind
 
 
 class AlwaysOpenCalendar(MetalsCalendar):
-    """Sessions that end at 17:00 New York every day, with no pause between them."""
+    """Sessions that start at 18:00 New York every day, with no pause between them."""
 
     def is_trading_date(self, day: date) -> bool:
         return True
 
-    def get_open_time(self, day: date) -> datetime:
-        return self.get_close_time(day - ONE_DAY)
+    def get_close_time(self, day: date) -> datetime:
+        return self.get_open_time(day + ONE_DAY)
 
 
 ALWAYS_OPEN_CALENDAR = AlwaysOpenCalendar()

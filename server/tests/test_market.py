@@ -18,6 +18,10 @@ from troyline.market.instruments import get_instruments, is_dated_contract
         ("2027-03-13 12:00", False, "2027-03-14 18:00"),
         ("2027-03-26 12:00", False, "2027-03-28 18:00"),
         ("2026-12-25 12:00", False, "2026-12-27 18:00"),
+        ("2026-12-31 17:00", False, "2027-01-03 18:00"),
+        ("2027-11-06 12:00", False, "2027-11-07 18:00"),
+        ("2027-12-24 12:00", True, "2027-12-24 17:00"),
+        ("2033-12-26 12:00", False, "2033-12-26 18:00"),
     ],
 )
 def test_market_hours(api, clock, now, is_open, next_change):

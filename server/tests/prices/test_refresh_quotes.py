@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-import httpx
 import pytest
 
 from tests.feed_bodies import (
@@ -11,30 +10,27 @@ from tests.feed_bodies import (
     build_yahoo_chart,
     parse_new_york_time,
 )
+from tests.feed_faults import FAULTY_REPLIES
 from tests.support import read_latest_quote, store_latest_quote, store_series
 from troyline.errors import FeedError
-from troyline.feeds.client import MAX_BODY_BYTES
 from troyline.prices.refresh_quotes import refresh_quotes
 
 CNBC = "restQuote"
 SWISSQUOTE_GOLD = "/XAU/USD"
 EARLIER_TODAY = NOW - timedelta(minutes=10)
 
-FAULTS = {
-    "timeout": httpx.ReadTimeout("timed out"),
-    "rate_limit": httpx.Response(429, text="Too Many Requests"),
-    "server_error": httpx.Response(503),
-    "challenge_page": "<html><body>Enable JavaScript</body></html>",
-    "error_sent_as_200": {"status": "ERROR"},
-    "empty_body": "",
-    "malformed_body": '{"FormattedQuoteResult": {',
-    "oversized_body": b"0" * (MAX_BODY_BYTES + 1),
-    "zero_price": build_cnbc_quotes(build_cnbc_row(last="0.00")),
-    "negative_price": build_cnbc_quotes(build_cnbc_row(last="-5")),
-    "infinite_price": build_cnbc_quotes(build_cnbc_row(last="Infinity")),
-    "omitted_symbol": build_cnbc_quotes(build_cnbc_row("GLD")),
-    "future_time": build_cnbc_quotes(build_cnbc_row(last_time="2028-01-13T11:00:00.000-0500")),
-}
+FAULTS = [
+    *FAULTY_REPLIES,
+    *(
+        pytest.param(build_cnbc_quotes(build_cnbc_row(last=price)), id=f"price-{price}")
+        for price in ("0.00", "-5", "Infinity")
+    ),
+    pytest.param(build_cnbc_quotes(build_cnbc_row("GLD")), id="omitted-symbol"),
+    pytest.param(
+        build_cnbc_quotes(build_cnbc_row(last_time="2028-01-13T11:00:00.000-0500")),
+        id="future-time",
+    ),
+]
 
 
 @pytest.fixture
@@ -68,7 +64,7 @@ def test_fallback_is_not_asked_when_the_primary_feed_works(engine, feeds, upstre
 
 @pytest.mark.parametrize("fault", FAULTS)
 def test_fallback_supplies_gold_after_a_fault(upstream, refresh_from_swissquote, fault):
-    upstream.add_route(CNBC, FAULTS[fault])
+    upstream.add_route(CNBC, fault)
 
     assert refresh_from_swissquote(2003).price == 2003
 
@@ -76,7 +72,7 @@ def test_fallback_supplies_gold_after_a_fault(upstream, refresh_from_swissquote,
 @pytest.mark.parametrize("fault", FAULTS)
 def test_last_quote_stays_when_every_feed_fails(engine, feeds, upstream, fault):
     store_latest_quote(engine, price=2005, quoted_at=EARLIER_TODAY)
-    upstream.add_route("", FAULTS[fault])
+    upstream.add_route("", fault)
 
     with pytest.raises(FeedError, match="XAU"):
         refresh_quotes(engine, feeds)
@@ -84,7 +80,7 @@ def test_last_quote_stays_when_every_feed_fails(engine, feeds, upstream, fault):
     assert read_latest_quote(engine).price == 2005
 
 
-def test_frozen_spot_quote_triggers_the_fallback(upstream, refresh_from_swissquote):
+def test_stalled_spot_quote_triggers_the_fallback(upstream, refresh_from_swissquote):
     row = build_cnbc_row(last_time="2027-01-13T09:00:00.000-0500")
     upstream.add_route(CNBC, build_cnbc_quotes(row))
 
@@ -101,7 +97,7 @@ def test_fridays_quote_is_current_on_saturday(engine, feeds, upstream, clock):
     assert upstream.list_urls(SWISSQUOTE_GOLD) == []
 
 
-def test_future_never_stands_in_for_spot(engine, feeds, upstream):
+def test_future_is_never_a_fallback_for_spot(engine, feeds, upstream):
     upstream.add_route("yahoo", build_yahoo_chart({}))
 
     with pytest.raises(FeedError):
@@ -130,8 +126,10 @@ def test_older_quote_does_not_replace_a_newer_one(engine, feeds, upstream):
     assert read_latest_quote(engine).price == 2005
 
 
-def test_official_close_replaces_a_trade_timed_after_the_bell(engine, feeds, upstream):
-    store_latest_quote(engine, "GLD", quoted_at=parse_new_york_time("2027-01-12 16:00:02"))
+def test_official_close_replaces_a_trade_timed_after_the_close(engine, feeds, upstream):
+    late_row = build_cnbc_row("GLD", last_time="2027-01-12T16:00:02.000-0500")
+    upstream.add_route(CNBC, build_cnbc_quotes(build_cnbc_row(), late_row))
+    refresh_quotes(engine, feeds)
     closed_row = build_cnbc_row("GLD", last="2,006.00", last_time="2027-01-12")
     upstream.add_route(CNBC, build_cnbc_quotes(build_cnbc_row(), closed_row))
 
@@ -185,3 +183,24 @@ def test_stored_quotes_draw_the_intraday_chart(api, refresh_from_swissquote):
 
     bar_start_ms = parse_new_york_time("2027-01-13 11:00").timestamp() * 1000
     assert api.get("/candles?symbol=XAU&range=1D").json() == [{"t": bar_start_ms, "c": 2003}]
+
+
+@pytest.mark.parametrize(
+    ("last_time", "close_time"),
+    [
+        pytest.param("2027-01-12 17:30", "2027-01-12 17:00", id="daily-pause"),
+        pytest.param("2027-01-09 18:23", "2027-01-08 17:00", id="saturday"),
+        pytest.param("2027-01-10 17:59", "2027-01-08 17:00", id="sunday-before-open"),
+        pytest.param("2027-01-01 10:00", "2026-12-31 17:00", id="holiday"),
+    ],
+)
+def test_quote_outside_trading_hours_is_timed_at_the_last_close(
+    engine, feeds, upstream, clock, last_time, close_time
+):
+    quoted_at = parse_new_york_time(last_time)
+    clock.move_to(quoted_at.timestamp())
+    upstream.add_route(CNBC, build_cnbc_quotes(build_cnbc_row(last_time=quoted_at.isoformat())))
+
+    refresh_quotes(engine, feeds)
+
+    assert read_latest_quote(engine).quoted_at == parse_new_york_time(close_time)

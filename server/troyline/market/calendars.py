@@ -1,6 +1,7 @@
 """Trading sessions: which date a time belongs to, and when that date opens and closes."""
 
 from abc import ABC, abstractmethod
+from calendar import SUNDAY
 from datetime import UTC, date, datetime, time, timedelta
 from functools import cache
 from zoneinfo import ZoneInfo
@@ -44,6 +45,10 @@ class TradingCalendar(ABC):
 
     def is_open(self, moment: datetime) -> bool:
         return moment < self.get_close_time(self.get_trading_date(moment))
+
+    def clamp_to_session(self, moment: datetime) -> datetime:
+        """Return `moment` during a session, otherwise the time of the last close."""
+        return min(moment, self.get_close_time(self.get_trading_date(moment)))
 
     def get_next_change(self, moment: datetime) -> datetime | None:
         """Return the next open or close, or None for a market that never closes."""
@@ -104,12 +109,11 @@ def list_nyse_dates(year: int, category: str) -> frozenset[date]:
 
 @cache
 def list_metals_holidays(year: int) -> frozenset[date]:
-    """Return New Year's Day, Good Friday and Christmas Day, on their observed dates."""
+    """Return Good Friday, New Year's Day and Christmas Day. A Sunday is observed on Monday."""
     good_friday = easter(year) - timedelta(days=2)
     return frozenset(
-        day
-        for day in list_nyse_dates(year, "public")
-        if day in {good_friday, date(year, 1, 1), date(year, 1, 2)} or day >= date(year, 12, 24)
+        day + ONE_DAY if day.weekday() == SUNDAY else day
+        for day in (good_friday, date(year, 1, 1), date(year, 12, 25))
     )
 
 

@@ -53,7 +53,7 @@ def refresh_quotes(engine: Engine, feeds: PriceFeeds) -> None:
 def is_stale(
     quote: FeedQuote, instrument: Instrument, calendar: TradingCalendar, now: datetime
 ) -> bool:
-    """Spot trades continuously, so an old quote in an open market means a frozen feed."""
+    """Spot trades continuously, so an old quote in an open market means a stalled feed."""
     return (
         instrument.kind is InstrumentKind.SPOT
         and calendar.is_open(now)
@@ -63,10 +63,12 @@ def is_stale(
 
 def store_quote(session: Session, quote: FeedQuote, calendar: TradingCalendar) -> None:
     """Store `quote` unless it is older than the stored one; stored data fills its gaps."""
+    # Feeds time closing prices as late as Saturday evening, which clients would date as Sunday.
+    quoted_at = calendar.clamp_to_session(quote.quoted_at)
     stored = session.get(LatestQuote, quote.symbol)
-    if stored and is_older(quote, stored, calendar):
+    if stored and quoted_at < stored.quoted_at:
         return
-    trading_date = calendar.get_trading_date(quote.quoted_at)
+    trading_date = calendar.get_trading_date(quoted_at)
     known_prices = [quote.price]
     if quote.high is None or quote.low is None:
         known_prices += read_session_closes(session, quote.symbol, trading_date)
@@ -83,18 +85,12 @@ def store_quote(session: Session, quote: FeedQuote, calendar: TradingCalendar) -
             previous_close=previous_close,
             high=max(known_prices),
             low=min(known_prices),
-            quoted_at=max(quote.quoted_at, stored.quoted_at) if stored else quote.quoted_at,
+            quoted_at=quoted_at,
         )
     )
-    # Quotes also extend the intraday chart, which keeps it alive when the candle feeds fail.
-    if calendar.is_open(quote.quoted_at):
-        store_intraday_prices(session, quote.symbol, calendar, {quote.quoted_at: quote.price})
-
-
-def is_older(quote: FeedQuote, stored: LatestQuote, calendar: TradingCalendar) -> bool:
-    """An official close, timed at the bell, still replaces a last trade timed just after it."""
-    close_time = calendar.get_close_time(calendar.get_trading_date(stored.quoted_at))
-    return quote.quoted_at < stored.quoted_at and quote.quoted_at != close_time
+    # Quotes also extend the intraday chart, so that it stays current when the candle feeds fail.
+    if calendar.is_open(quoted_at):
+        store_intraday_prices(session, quote.symbol, calendar, {quoted_at: quote.price})
 
 
 def find_previous_close(
@@ -114,5 +110,5 @@ def find_previous_close(
         return stored.previous_close
     if stored and stored_date == previous_date:
         return stored.price
-    # An older close would report several days' move as today's, so the first price stands in.
+    # An older close would report several days' move as today's, so the first price is used.
     return quote.price
