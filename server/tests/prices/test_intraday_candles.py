@@ -1,6 +1,8 @@
 import pytest
 
 from tests.feed_bodies import build_cnbc_bars, build_yahoo_chart, parse_new_york_time
+from tests.feed_faults import FAULTY_REPLIES
+from troyline.errors import FeedError
 from troyline.prices.refresh_candles import refresh_intraday_bars
 
 GOLD_BARS = "/XAU=/5M/"
@@ -69,6 +71,26 @@ def test_later_run_fetches_only_the_current_session(refresh_gold, upstream):
     refresh_gold({"2027-01-13 10:05": 2})
 
     assert "/5M/20270112180000/" in upstream.list_urls(GOLD_BARS)[-1]
+
+
+def test_restart_after_a_week_fetches_the_missed_sessions(refresh_gold, upstream, clock):
+    refresh_gold({"2027-01-13 10:00": 1})
+    clock.move_to(parse_new_york_time("2027-01-20 12:00").timestamp())
+
+    refresh_gold({"2027-01-20 10:00": 2})
+
+    assert "/5M/20270112180000/" in upstream.list_urls(GOLD_BARS)[-1]
+
+
+@pytest.mark.parametrize("reply", FAULTY_REPLIES)
+def test_failure_keeps_the_stored_bars(engine, api, feeds, refresh_gold, upstream, reply):
+    refresh_gold({"2027-01-13 10:00": 1})
+    upstream.add_route(GOLD_BARS, reply)
+
+    with pytest.raises(FeedError, match="XAU"):
+        refresh_intraday_bars(engine, feeds)
+
+    assert get_closes(api, "XAU", "1D") == [1]
 
 
 def test_old_bars_are_pruned(api, refresh_gold, clock):

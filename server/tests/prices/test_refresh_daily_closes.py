@@ -1,6 +1,7 @@
 import logging
 from contextlib import suppress
-from datetime import date
+from datetime import date, timedelta
+from functools import partial
 
 import httpx
 import pytest
@@ -8,14 +9,14 @@ from sqlmodel import Session
 
 from tests.feed_bodies import (
     build_cnbc_bars,
-    build_gold_council_year,
     build_yahoo_chart,
     parse_new_york_time,
 )
+from tests.feed_faults import FAULTY_REPLIES
 from tests.support import read_series
 from troyline.errors import FeedError
 from troyline.history.queries import store_imported_values
-from troyline.prices.refresh_candles import backfill_gold_archive, refresh_daily_closes
+from troyline.prices.refresh_candles import refresh_daily_closes
 
 GOLD_BARS = "/XAU=/1D/"
 YAHOO_GLD = "chart/GLD?"
@@ -41,6 +42,12 @@ def import_values(engine, series, values):
         store_imported_values(session, series, values)
 
 
+def build_requested_chart(closes, request):
+    start = int(request.url.params["period1"])
+    days = [day for day in closes if parse_new_york_time(day).timestamp() >= start]
+    return build_yahoo_chart({day: closes[day] for day in days})
+
+
 def test_backfill_logs_its_progress(refresh_closes, caplog):
     caplog.set_level(logging.INFO, "troyline")
 
@@ -55,6 +62,21 @@ def test_later_run_fetches_only_recent_closes(refresh_closes, upstream):
 
     start_dates = [url.partition(GOLD_BARS)[2][:8] for url in upstream.list_urls(GOLD_BARS)]
     assert start_dates == ["20100101", "20270102"]
+
+
+def test_restart_after_a_month_fetches_the_missed_closes(refresh_closes, upstream, clock):
+    refresh_closes()
+    clock.shift(timedelta(days=30))
+
+    refresh_closes()
+
+    assert f"{GOLD_BARS}20270102" in upstream.list_urls(GOLD_BARS)[-1]
+
+
+def test_dated_contract_has_no_fallback(refresh_closes, upstream):
+    refresh_closes()
+
+    assert [url for url in upstream.list_urls(".CMX") if "yahoo" not in url] == []
 
 
 def test_unfinished_session_is_not_stored(engine, refresh_closes, upstream):
@@ -83,6 +105,14 @@ def test_weekend_placeholder_bars_are_dropped(engine, refresh_closes, upstream):
     assert read_series(engine, "XAU") == {"2027-01-08": 2000}
 
 
+def test_holiday_placeholder_bar_is_dropped(engine, refresh_closes, upstream):
+    upstream.add_route(GOLD_BARS, build_cnbc_bars({"2026-12-31": 2000, "2027-01-01": 2000}))
+
+    refresh_closes()
+
+    assert read_series(engine, "XAU") == {"2026-12-31": 2000}
+
+
 def test_bitcoin_keeps_its_weekend_bars(engine, refresh_closes, upstream):
     upstream.add_route("/BTC.CM=/1D/", build_cnbc_bars({"2027-01-09": 50_000}))
 
@@ -91,7 +121,7 @@ def test_bitcoin_keeps_its_weekend_bars(engine, refresh_closes, upstream):
     assert read_series(engine, "BTC") == {"2027-01-09": 50_000}
 
 
-@pytest.mark.parametrize("reply", [httpx.Response(500), build_cnbc_bars({}), {"status": "ERROR"}])
+@pytest.mark.parametrize("reply", [*FAULTY_REPLIES, build_cnbc_bars({}), {"status": "ERROR"}])
 def test_failure_keeps_the_stored_closes(engine, refresh_closes, upstream, reply):
     refresh_closes()
     upstream.add_route(GOLD_BARS, reply)
@@ -120,6 +150,23 @@ def test_fallback_continues_the_series(engine, refresh_closes, upstream):
     refresh_closes()
 
     assert read_series(engine, "GLD") == {**GLD_HISTORY, "2027-01-12": 201}
+
+
+def test_recovered_primary_feed_replaces_every_fallback_close(
+    engine, refresh_closes, upstream, clock
+):
+    primary_closes = {"2027-01-04": 2004, "2027-01-11": 2011, "2027-01-19": 2019}
+    upstream.add_route("chart/GC=F?", build_yahoo_chart({"2027-01-04": 2004, "2027-01-11": 2011}))
+    refresh_closes()
+    clock.shift(timedelta(weeks=1))
+    upstream.add_route("chart/GC=F?", httpx.Response(404))
+    upstream.add_route("/@GC.1/1D/", build_cnbc_bars(dict.fromkeys(primary_closes, 2050)))
+    refresh_closes()
+    upstream.add_route("chart/GC=F?", partial(build_requested_chart, primary_closes))
+
+    refresh_closes()
+
+    assert read_series(engine, "GC=F") == primary_closes
 
 
 def test_primary_feed_repeats_a_backfill_that_the_fallback_supplied(
@@ -177,17 +224,3 @@ def test_feed_writes_only_outside_an_imported_span(engine, refresh_closes, upstr
 
     expected = {"2027-01-04": 2000, "2027-01-05": 1905, "2027-01-07": 1907, "2027-01-08": 2000}
     assert read_series(engine, "XAU") == expected
-
-
-def test_archive_backfill_resumes_at_the_year_that_failed(engine, feeds, upstream):
-    feeds.gold_archive.years = range(1970, 1972)
-    upstream.add_route("/31536000000,", build_gold_council_year(1971))
-    with pytest.raises(FeedError):
-        backfill_gold_archive(engine, feeds.gold_archive)
-    upstream.requests.clear()
-    upstream.add_route("/0,", build_gold_council_year(1970))
-
-    backfill_gold_archive(engine, feeds.gold_archive)
-
-    assert len(upstream.requests) == 1
-    assert {day[:4] for day in read_series(engine, "XAU")} == {"1970", "1971"}

@@ -72,7 +72,7 @@ def refresh_daily_series(
     cursor_day = read_cursor_day(engine, symbol, feed_names)
     is_backfill = cursor_day is None
     closes = fetch_completed_closes(feed, instrument, calendar, get_fetch_start(cursor_day))
-    is_restated = instrument.kind in SPLITTABLE_KINDS and has_changed(engine, symbol, closes)
+    is_restated = instrument.kind in SPLITTABLE_KINDS and has_restated_close(engine, symbol, closes)
     if is_restated and not is_backfill:
         is_backfill = True
         closes = fetch_completed_closes(feed, instrument, calendar, HISTORY_START)
@@ -90,19 +90,26 @@ def refresh_daily_series(
 def fetch_completed_closes(
     feed: CandleFeed, instrument: Instrument, calendar: TradingCalendar, start: date
 ) -> DailyValues:
-    """Drop the unfinished session, and the placeholder bars of weekends."""
+    """Drop the unfinished session, and the placeholder bars."""
     last_day = calendar.get_last_completed_date(get_now() - SETTLEMENT_DELAY)
     closes = {
         day: close
         for day, close in feed.fetch_daily_closes(instrument, start).items()
-        if day <= last_day and (is_weekday(day) or instrument.kind is InstrumentKind.CRYPTO)
+        if day <= last_day and not is_placeholder_date(day, instrument, calendar)
     }
     if not closes:
         raise FeedError(f"{feed.name} has no completed close since {start}")
     return closes
 
 
-def has_changed(engine: Engine, symbol: str, closes: DailyValues) -> bool:
+def is_placeholder_date(day: date, instrument: Instrument, calendar: TradingCalendar) -> bool:
+    """Feeds repeat the last close on weekends, and for spot metals also on holidays."""
+    if instrument.kind is InstrumentKind.SPOT and not calendar.is_trading_date(day):
+        return True
+    return instrument.kind is not InstrumentKind.CRYPTO and not is_weekday(day)
+
+
+def has_restated_close(engine: Engine, symbol: str, closes: DailyValues) -> bool:
     """Return whether `closes` contradict a close that a feed supplied earlier."""
     with Session(engine) as session:
         stored = read_values(session, symbol, min(closes), exclude_imported=True)
@@ -131,7 +138,7 @@ def refresh_intraday_series(
     feed: CandleFeed,
     feed_names: Sequence[str],
 ) -> None:
-    """Fetch from the start of the last session that a candle feed supplied."""
+    """Fetch from the start of the cursor's session."""
     now = get_now()
     cursor_name = f"{instrument.symbol}:intraday"
     cursor_day = read_cursor_day(engine, cursor_name, feed_names)
