@@ -72,7 +72,8 @@ def test_spreadsheet_variants_give_the_clean_result(engine, import_file, content
         ("2024-01-16,-5", "XAU value -5 is not positive"),
         ("2024-01-16,2,055.10", "the row has more cells than the header"),
         ("2024-02-30,2000", "'2024-02-30' is not a date"),
-        ("2999-01-01,2000", "date 2999-01-01 is not between"),
+        ("2999-01-01,2000", "date 2999-01-01 is after"),
+        ("1899-12-30,2000", "date 1899-12-30 is before"),
         ("2024-01-15,2000", "2024-01-15 repeats with another XAU value"),
         ('2024-01-16,"2000', "invalid CSV"),
     ],
@@ -82,6 +83,12 @@ def test_bad_row_is_located_and_nothing_is_imported(engine, import_file, bad_row
         import_file(f"{CLEAN_FILE}{bad_row}\n")
 
     assert read_series(engine, "XAU") == {}
+
+
+@pytest.mark.usefixtures("clock")
+def test_close_of_the_running_session_is_refused(import_file):
+    with pytest.raises(SystemExit, match=r"history.csv:3: date 2027-01-13 is after 2027-01-12"):
+        import_file("date,close\n2027-01-12,2000\n2027-01-13,2010\n")
 
 
 @pytest.mark.parametrize("row", ["01/02/2024,2000", '2024-01-02,"2,055"'])

@@ -11,6 +11,8 @@ from troyline.clock import get_now
 from troyline.feeds.protocols import DailyValues
 from troyline.fx.schemas import FOREIGN_CURRENCIES
 from troyline.history.cell_formats import Cell, HistoryFileError, parse_dates, parse_numbers
+from troyline.market.calendars import get_calendar
+from troyline.market.instruments import get_instruments
 from troyline.rates.schemas import YieldSeries
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
@@ -43,8 +45,12 @@ def read_symbol_file(path: Path, symbol: str) -> dict[str, DailyValues]:
     column = table.get_column({"close"}) or table.get_column({symbol.lower()})
     if column is None:
         raise HistoryFileError("the header has no close column", table.header_line_number)
-    is_yield = symbol in set(YieldSeries)
-    return build_series(table, {symbol: column}, allows_gaps=is_yield, is_signed=is_yield)
+    now = get_now()
+    if symbol in set(YieldSeries):
+        return build_series(table, {symbol: column}, now.date(), allows_gaps=True, is_signed=True)
+    # Feeds never correct an imported row, so it must not hold a running session's price.
+    last_day = get_calendar(get_instruments(now.date())[symbol]).get_last_completed_date(now)
+    return build_series(table, {symbol: column}, last_day)
 
 
 def read_fx_file(path: Path) -> dict[str, DailyValues]:
@@ -61,13 +67,18 @@ def read_fx_file(path: Path) -> dict[str, DailyValues]:
     if not columns:
         message = f"the header has none of the columns {', '.join(FOREIGN_CURRENCIES)}"
         raise HistoryFileError(message, table.header_line_number)
-    return build_series(table, columns, allows_gaps=True, is_signed=False)
+    return build_series(table, columns, get_now().date(), allows_gaps=True)
 
 
 def build_series(
-    table: Table, columns: Mapping[str, Sequence[Cell]], *, allows_gaps: bool, is_signed: bool
+    table: Table,
+    columns: Mapping[str, Sequence[Cell]],
+    last_day: date,
+    *,
+    allows_gaps: bool = False,
+    is_signed: bool = False,
 ) -> dict[str, DailyValues]:
-    days = read_days(table)
+    days = read_days(table, last_day)
     entries = [
         (name, day, column[index])
         for index, day in enumerate(days)
@@ -86,13 +97,14 @@ def build_series(
     return series
 
 
-def read_days(table: Table) -> list[date]:
+def read_days(table: Table, last_day: date) -> list[date]:
     cells = table.get_column(DATE_COLUMN_NAMES) or []
     days = parse_dates(cells)
-    today = get_now().date()
     for cell, day in zip(cells, days, strict=True):
-        if not EARLIEST_DATE <= day <= today:
-            message = f"date {day} is not between {EARLIEST_DATE} and today"
+        if day < EARLIEST_DATE:
+            raise HistoryFileError(f"date {day} is before {EARLIEST_DATE}", cell.line_number)
+        if day > last_day:
+            message = f"date {day} is after {last_day}, the last date that can have a final value"
             raise HistoryFileError(message, cell.line_number)
     return days
 
