@@ -5,6 +5,7 @@ import sys
 from sqlalchemy import make_url, text
 from sqlalchemy.exc import DBAPIError
 
+from dev.sample_database import check_live_database
 from troyline.database import create_database_engine, describe_database_error, migrate_database
 from troyline.settings import Settings
 
@@ -47,13 +48,16 @@ def prepare_database(database_url: str) -> None:
 
 
 def main() -> None:
+    settings = Settings()
     try:
-        prepare_database(Settings().database_url)
+        prepare_database(settings.database_url)
     except DBAPIError as error:
         message = describe_database_error(error)
         fixes = (fix for fragment, fix in FIXES_BY_MESSAGE.items() if fragment in message)
         cause = message.rpartition("failed: ")[2].removeprefix("FATAL:").strip()
         sys.exit(f"Cannot prepare the database ({cause}). {next(fixes, START_SERVER_FIX)}")
+    if settings.feeds_file:
+        check_live_database(settings)
 
 
 if __name__ == "__main__":

@@ -15,6 +15,7 @@ from troyline.history.models import FeedCursor
 from troyline.main import create_app
 from troyline.market.instruments import GOLD, get_instruments
 from troyline.prices.refresh_quotes import refresh_quotes
+from troyline.rates.refresh import refresh_yields
 from troyline.settings import Settings
 
 SATURDAY = parse_new_york_time("2027-01-16 12:00")
@@ -100,4 +101,13 @@ def test_missing_database_server_names_the_fix(monkeypatch, tmp_path):
     monkeypatch.setenv("DATABASE_URL", f"postgresql:///troyline_dev?host={tmp_path}")
 
     with pytest.raises(SystemExit, match="Start PostgreSQL"):
+        prepare_database.main()
+
+
+def test_live_mode_refuses_a_database_with_sample_data(engine, database_url, monkeypatch):
+    refresh_yields(engine, create_sample_feeds().yields)
+    monkeypatch.setenv("DATABASE_URL", database_url)
+    monkeypatch.setenv("FEEDS_FILE", "unused.toml")
+
+    with pytest.raises(SystemExit, match="holds sample data"):
         prepare_database.main()
