@@ -11,7 +11,7 @@ from pydantic import BaseModel
 from dev.sample_logos import draw_logo
 from troyline.clock import get_now
 from troyline.feeds.logo_image import encode_logo
-from troyline.feeds.signal_protocols import FeedArticle
+from troyline.feeds.protocols import FeedArticle
 
 CATALOG_PATH = Path(__file__).with_name("sample_articles.toml")
 DEFAULT_API_URL = "http://127.0.0.1:8000"

@@ -5,7 +5,7 @@ import random
 from datetime import datetime, timedelta
 
 from troyline.clock import get_now
-from troyline.feeds.signal_protocols import FeedMarket
+from troyline.feeds.protocols import FeedMarket
 from troyline.odds.schemas import OddsTheme
 
 # Each question has its mean probability; the most traded is first.

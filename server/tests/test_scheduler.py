@@ -6,6 +6,7 @@ from datetime import timedelta
 
 import pytest
 
+from dev.worker import create_sample_feeds
 from tests.support import stop_database, wait_until
 from troyline import worker
 from troyline.errors import FeedError
@@ -46,7 +47,7 @@ def start_worker(engine):
         thread.join()
 
 
-def test_second_worker_runs_nothing_while_the_first_lives(start_worker):
+def test_second_worker_runs_nothing_while_the_first_holds_the_lock(start_worker):
     first, second = RunCounter("first"), RunCounter("second")
     start_worker(first.job)
     wait_until(lambda: first.run_count > 0)
@@ -105,6 +106,13 @@ def test_blocked_job_does_not_delay_the_others(start_worker):
 
     wait_until(lambda: counter.run_count > 2)
     release_event.set()
+
+
+def test_jobs_without_the_default_interval_are_quotes_and_logos(engine):
+    jobs = worker.create_jobs(engine, create_sample_feeds())
+
+    intervals = {job.name: job.interval for job in jobs if job.interval != timedelta(minutes=15)}
+    assert intervals == {"quotes": timedelta(seconds=30), "logos": timedelta(hours=6)}
 
 
 @pytest.mark.parametrize(

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.feed_bodies import parse_new_york_time
 from tests.support import store_latest_quote, store_series
 from troyline.fx.schemas import FOREIGN_CURRENCIES
 
@@ -39,7 +40,9 @@ def test_quotes_accept_fifty_symbols(api):
         ("/candles?symbol=XAU", "range"),
         ("/candles?symbol=XAU&range=2D", "range"),
         ("/candles?symbol=XAU&range=%ed%a0%80", "range"),
+        ("/candles?range=1D&symbol=" + "X" * 5000, "symbol"),
         ("/fx/history", "currency"),
+        ("/fx/history?currency=%00", "currency"),
         ("/fx/history?currency=XAU", "currency"),
     ],
     ids=lambda value: value[:40],
@@ -49,6 +52,30 @@ def test_bad_parameter_is_named_in_a_422(api, url, parameter):
 
     assert response.status_code == 422
     assert response.json()["detail"][0]["loc"] == ["query", parameter]
+
+
+@pytest.mark.parametrize("publisher_id", ["%00", "wire%0A", "x" * 41])
+def test_bad_publisher_id_is_named_in_a_422(api, publisher_id):
+    response = api.get(f"/news/logos/{publisher_id}.png")
+
+    assert response.status_code == 422
+    assert response.json()["detail"][0]["loc"] == ["path", "publisher_id"]
+
+
+def test_repeated_parameter_uses_its_last_value(engine, api):
+    store_latest_quote(engine, "XAU")
+    store_latest_quote(engine, "GLD")
+
+    assert list_symbols(api.get("/quotes?symbols=XAU&symbols=GLD")) == ["GLD"]
+
+
+def test_contract_is_not_quoted_after_it_leaves_the_instrument_list(engine, api, clock):
+    store_latest_quote(engine, "GCJ27.CMX")
+    store_latest_quote(engine, "GCM27.CMX")
+
+    clock.move_to(parse_new_york_time("2027-02-01 12:00").timestamp())
+
+    assert list_symbols(api.get("/quotes?symbols=GCJ27.CMX,GCM27.CMX")) == ["GCM27.CMX"]
 
 
 @pytest.mark.parametrize("symbol", ["GOLD", "EUR", "%00"])

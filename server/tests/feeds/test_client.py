@@ -2,6 +2,7 @@ import gzip
 import json
 import threading
 from contextlib import suppress
+from unittest.mock import Mock, call
 
 import httpx
 import pytest
@@ -138,10 +139,25 @@ def test_backoff_does_not_affect_other_hosts(feed_client, upstream):
     assert feed_client.fetch("https://other.test/", json.loads) == [1]
 
 
-def test_not_found_does_not_start_backoff(feed_client, upstream):
+@pytest.mark.parametrize("status_code", [400, 404])
+def test_request_without_data_does_not_start_backoff(feed_client, upstream, status_code):
+    upstream.add_route(URL, httpx.Response(status_code))
+
     attempt_fetches(feed_client, 5)
 
     assert len(upstream.requests) == 5
+
+
+@pytest.mark.usefixtures("monotonic_clock")
+def test_waits_between_requests_to_one_host(upstream):
+    upstream.add_route(URL, {})
+    stop_event = Mock(**{"wait.return_value": False})
+    client = FeedClient("Troyline/test", upstream.transport, stop_event)
+
+    client.fetch(URL, json.loads, min_interval_seconds=1)
+    client.fetch(URL, json.loads, min_interval_seconds=1)
+
+    assert stop_event.wait.call_args_list == [call(0), call(1)]
 
 
 def test_follows_an_https_redirect(feed_client, upstream):

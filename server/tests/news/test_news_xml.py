@@ -3,7 +3,7 @@ import pytest
 from tests.feed_bodies import NOW
 from tests.news.bodies import build_item, build_rss
 from troyline.errors import FeedError
-from troyline.feeds.signal_protocols import FeedArticle
+from troyline.feeds.protocols import FeedArticle
 
 ARTICLE = FeedArticle("Gold rises", "https://wire.test/a", NOW)
 
@@ -49,6 +49,8 @@ def test_blank_line_before_the_xml_declaration_is_accepted(wire, upstream):
     ("title", "expected"),
     [
         ("<![CDATA[ Gold <b>rises</b>\n again ]]>", "Gold rises again"),
+        ("<![CDATA[Gold<br/>rises<p>again</p>]]>", "Gold rises again"),
+        ("<![CDATA[Gold <!-- draft -->rises]]>", "Gold rises"),
         ("Gold <i>rises</i> again", "Gold rises again"),
         ("Gold &amp;amp; the S&amp;P&#160;500", "Gold & the S&P 500"),
         ("&amp;lt;img src=x&amp;gt;Gold", "Gold"),

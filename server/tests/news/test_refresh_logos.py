@@ -1,5 +1,6 @@
 import io
 
+import httpx
 import pytest
 from PIL import Image
 
@@ -9,6 +10,7 @@ from troyline.errors import FeedError
 from troyline.news.refresh import refresh_logos
 
 RED, BLUE, WHITE = (255, 0, 0), (0, 0, 255), (255, 255, 255)
+MISSING_ICON_REPLIES = [httpx.Response(403), "<!DOCTYPE html><title>Page not found</title>"]
 
 
 def get_logo(api, publisher_id="wire"):
@@ -35,6 +37,25 @@ def test_largest_site_icon_is_used(engine, api, wire, upstream):
     refresh_logos(engine, [wire])
 
     assert get_center_color(api) == BLUE
+
+
+@pytest.mark.parametrize("reply", MISSING_ICON_REPLIES)
+def test_missing_icon_does_not_block_the_other_icon(engine, api, wire, upstream, reply):
+    upstream.add_route("favicon.ico", reply)
+    upstream.add_route("apple-touch-icon.png", build_image((180, 180), BLUE))
+
+    refresh_logos(engine, [wire])
+
+    assert get_center_color(api) == BLUE
+
+
+def test_retry_after_on_an_icon_is_respected(wire, upstream):
+    upstream.add_route("favicon.ico", httpx.Response(429, headers={"retry-after": "60"}))
+
+    with pytest.raises(FeedError):
+        wire.fetch_logo()
+
+    assert upstream.list_urls("apple-touch-icon.png") == []
 
 
 def test_transparent_logo_gets_a_white_background(engine, api, wire, upstream):

@@ -2,7 +2,7 @@ import pytest
 
 from tests.odds.bodies import QUESTION, build_market, build_page
 from troyline.errors import FeedError
-from troyline.feeds.signal_protocols import FeedMarket
+from troyline.feeds.protocols import FeedMarket
 from troyline.odds.schemas import OddsTheme
 
 MARKET = FeedMarket("March decision", QUESTION, 0.25, 0.008, 1000)

@@ -1,6 +1,6 @@
 import pytest
 
-from troyline.feeds.signal_protocols import FeedMarket
+from troyline.feeds.protocols import FeedMarket
 from troyline.odds.schemas import OddsTheme
 from troyline.odds.selection import select_markets
 

@@ -88,10 +88,12 @@ class FeedClient:
         params: Mapping[str, str | int] | None = None,
         max_bytes: int = MAX_BODY_BYTES,
         min_interval_seconds: float = 0,
+        is_optional: bool = False,
     ) -> Result:
         """GET `url` and return `parse(body)`. Every failure, `parse`'s included, is a FeedError.
 
         `min_interval_seconds` is the pause before the next request to the same host.
+        `is_optional` marks a `url` that a working host may lack and answer with any error.
         """
         try:
             request = self._client.build_request("GET", url, params=params)
@@ -107,7 +109,7 @@ class FeedClient:
         try:
             result = parse_body(self._download_body(request, max_bytes), parse)
         except FeedError as error:
-            if not isinstance(error, NoFeedDataError):
+            if is_host_failure(error, is_optional):
                 host.record_failure(error)
             error.args = (f"{request.url.host}: {error}",)
             raise
@@ -130,6 +132,12 @@ class FeedClient:
         except (httpx.HTTPError, httpx.InvalidURL) as error:
             raise FeedError(f"{type(error).__name__}: {error}") from error
         raise FeedError(f"more than {MAX_REDIRECT_COUNT} redirects")
+
+
+def is_host_failure(error: FeedError, is_optional: bool) -> bool:
+    if is_optional:
+        return isinstance(error, RefusalError) and error.retry_after_seconds > 0
+    return not isinstance(error, NoFeedDataError)
 
 
 def check_status(response: httpx.Response) -> None:

@@ -14,11 +14,12 @@ from troyline.feeds.protocols import (
     FxArchiveFeed,
     FxFeed,
     GoldArchiveFeed,
+    NewsFeed,
+    OddsFeed,
     QuoteFeed,
     YieldFeed,
 )
 from troyline.feeds.publisher import PublisherFeed
-from troyline.feeds.signal_protocols import NewsFeed, OddsFeed
 from troyline.feeds.swissquote import SwissquoteFeed
 from troyline.feeds.yahoo import YahooFeed
 from troyline.market.calendars import TradingCalendar, get_calendar

@@ -9,7 +9,7 @@ from defusedxml.ElementTree import fromstring
 
 from troyline.feeds.parsing import parse_items
 from troyline.feeds.plain_text import parse_plain_text
-from troyline.feeds.signal_protocols import FeedArticle
+from troyline.feeds.protocols import FeedArticle
 
 HTTPS_URL_PATTERN = re.compile(r"https://(?P<host>[a-zA-Z0-9.-]{1,253})([/?][^\s\\]{0,2000})?")
 

@@ -1,11 +1,9 @@
-"""Validation and batch handling that the feeds share."""
+"""Item and number validation that the feeds share."""
 
 import logging
 import math
 from collections.abc import Callable, Iterable
 from typing import TypeVar
-
-from troyline.errors import FeedError
 
 logger = logging.getLogger(__name__)
 
@@ -51,16 +49,3 @@ def parse_optional_price(value: object) -> float | None:
 def round_significant(value: float) -> float:
     """Keep seven digits, which removes the noise of a division or a 32-bit float."""
     return float(f"{value:.7g}")
-
-
-def fetch_each(items: Iterable[Item], fetch_item: Callable[[Item], Result]) -> list[Result]:
-    """Return the results of the requests that succeed; raise the last error if none does."""
-    results, errors = [], []
-    for item in items:
-        try:
-            results.append(fetch_item(item))
-        except FeedError as error:
-            errors.append(error)
-    if errors and not results:
-        raise errors[-1]
-    return results

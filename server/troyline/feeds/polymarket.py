@@ -11,7 +11,7 @@ from troyline.errors import NoFeedDataError
 from troyline.feeds.client import FeedClient
 from troyline.feeds.parsing import parse_items, parse_number
 from troyline.feeds.plain_text import parse_plain_text
-from troyline.feeds.signal_protocols import FeedMarket
+from troyline.feeds.protocols import FeedMarket
 from troyline.odds.schemas import OddsTheme
 
 TAGS_BY_THEME = {OddsTheme.RATES: ["fed-rates"], OddsTheme.INFLATION: ["inflation", "economy"]}

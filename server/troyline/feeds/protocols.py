@@ -7,6 +7,7 @@ from typing import Protocol
 
 from troyline.fx.schemas import CurrencyCode
 from troyline.market.schemas import Instrument
+from troyline.odds.schemas import OddsTheme
 from troyline.rates.schemas import YieldSeries
 
 HISTORY_START = date(1970, 1, 1)
@@ -24,6 +25,24 @@ class FeedQuote:
     previous_close: float | None = None
     high: float | None = None
     low: float | None = None
+
+
+@dataclass(frozen=True)
+class FeedArticle:
+    headline: str
+    url: str
+    published_at: datetime
+
+
+@dataclass(frozen=True)
+class FeedMarket:
+    """An open yes/no market. The markets of one event are its alternative outcomes."""
+
+    event_title: str
+    question: str
+    yes_probability: float
+    change_24h: float | None
+    volume: float
 
 
 class PriceFeed(Protocol):
@@ -76,3 +95,21 @@ class YieldFeed(Protocol):
     name: str
 
     def fetch_yields(self, series: YieldSeries, start: date) -> DailyValues: ...
+
+
+class NewsFeed(Protocol):
+    """One publisher. `id` appears in the logo's path."""
+
+    id: str
+    name: str
+
+    def fetch_articles(self) -> list[FeedArticle]:
+        """Return the latest articles on any topic."""
+
+    def fetch_logo(self) -> bytes:
+        """Return a small square PNG."""
+
+
+class OddsFeed(Protocol):
+    def fetch_markets(self, theme: OddsTheme) -> list[FeedMarket]:
+        """Return the candidates for `theme`, which can include unrelated markets."""

@@ -6,11 +6,11 @@ from PIL import Image
 from pydantic import BaseModel, ConfigDict, StringConstraints
 
 from troyline.errors import FeedError, NoFeedDataError
+from troyline.feeds.batches import fetch_each
 from troyline.feeds.client import FeedClient
 from troyline.feeds.logo_image import encode_logo, parse_logo_image
 from troyline.feeds.news_xml import HTTPS_URL_PATTERN, parse_articles, parse_image_url
-from troyline.feeds.parsing import fetch_each
-from troyline.feeds.signal_protocols import FeedArticle
+from troyline.feeds.protocols import FeedArticle
 
 SITE_ICON_PATHS = ("/favicon.ico", "/apple-touch-icon.png")
 MAX_IMAGE_BYTES = 1024 * 1024
@@ -47,7 +47,9 @@ class PublisherFeed:
         return encode_logo(image)
 
     def _fetch_image(self, url: str) -> Image.Image:
-        return self._client.fetch(url, parse_logo_image, max_bytes=MAX_IMAGE_BYTES)
+        return self._client.fetch(
+            url, parse_logo_image, max_bytes=MAX_IMAGE_BYTES, is_optional=True
+        )
 
     def _fetch_feed_image_url(self) -> str:
         """The feed chooses this address, so it must be on the publisher's own domain."""

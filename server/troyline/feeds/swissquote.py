@@ -6,8 +6,9 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Any
 
+from troyline.feeds.batches import fetch_each
 from troyline.feeds.client import FeedClient
-from troyline.feeds.parsing import fetch_each, parse_items, parse_price
+from troyline.feeds.parsing import parse_items, parse_price
 from troyline.feeds.protocols import FeedQuote
 from troyline.market.schemas import Instrument, InstrumentKind
 

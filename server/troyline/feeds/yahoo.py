@@ -10,14 +10,9 @@ from zoneinfo import ZoneInfo
 
 from troyline.clock import get_now
 from troyline.errors import NoFeedDataError
+from troyline.feeds.batches import fetch_each
 from troyline.feeds.client import FeedClient
-from troyline.feeds.parsing import (
-    fetch_each,
-    parse_items,
-    parse_optional_price,
-    parse_price,
-    round_significant,
-)
+from troyline.feeds.parsing import parse_items, parse_optional_price, parse_price, round_significant
 from troyline.feeds.protocols import DailyValues, FeedQuote
 from troyline.market.schemas import Instrument, InstrumentKind
 

@@ -1,11 +1,14 @@
 import logging
+from functools import partial
 
 from sqlalchemy import Engine
 from sqlmodel import Session
 
 from troyline.clock import get_now
 from troyline.errors import FeedError
+from troyline.feeds.batches import refresh_each
 from troyline.feeds.protocols import FxArchiveFeed, FxFeed
+from troyline.fx.schemas import CurrencyCode
 from troyline.history.cursors import read_cursor_day, store_cursor
 from troyline.history.queries import store_feed_values
 
@@ -34,19 +37,15 @@ def refresh_fx_rates(engine: Engine, feed: FxFeed) -> None:
 
 def backfill_fx_archive(engine: Engine, archive: FxArchiveFeed) -> None:
     """Fetch each currency's early rates once."""
-    failures = []
-    for currency in archive.currencies:
-        cursor_name = f"{currency}:archive"
-        if read_cursor_day(engine, cursor_name, [archive.name]):
-            continue
-        try:
-            rates = archive.fetch_early_rates(currency)
-        except FeedError as error:
-            failures.append(f"{currency}: {error}")
-            continue
-        with Session(engine) as session, session.begin():
-            store_feed_values(session, currency.value, rates)
-            store_cursor(session, cursor_name, archive.name, max(rates), is_backfill=True)
-        logger.info("Backfilled %s from %s: %d rates", currency, archive.name, len(rates))
-    if failures:
-        raise FeedError("; ".join(failures))
+    refresh_each(archive.currencies, partial(backfill_currency, engine, archive))
+
+
+def backfill_currency(engine: Engine, archive: FxArchiveFeed, currency: CurrencyCode) -> None:
+    cursor_name = f"{currency}:archive"
+    if read_cursor_day(engine, cursor_name, [archive.name]):
+        return
+    rates = archive.fetch_early_rates(currency)
+    with Session(engine) as session, session.begin():
+        store_feed_values(session, currency.value, rates)
+        store_cursor(session, cursor_name, archive.name, max(rates), is_backfill=True)
+    logger.info("Backfilled %s from %s: %d rates", currency, archive.name, len(rates))

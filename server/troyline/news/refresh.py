@@ -8,8 +8,8 @@ from sqlmodel import Session, col, delete, select
 
 from troyline.clock import get_now
 from troyline.errors import FeedError
-from troyline.feeds.parsing import fetch_each
-from troyline.feeds.signal_protocols import NewsFeed
+from troyline.feeds.batches import fetch_each
+from troyline.feeds.protocols import NewsFeed
 from troyline.news.duplicates import create_article_id, remove_duplicates
 from troyline.news.models import Article, PublisherLogo
 from troyline.news.relevance import is_relevant_headline

@@ -1,10 +1,11 @@
 import hashlib
+from functools import partial
 
 from sqlalchemy import Engine
 from sqlmodel import Session, col, delete
 
-from troyline.errors import FeedError
-from troyline.feeds.signal_protocols import FeedMarket, OddsFeed
+from troyline.feeds.batches import refresh_each
+from troyline.feeds.protocols import FeedMarket, OddsFeed
 from troyline.odds.models import PredictionMarket
 from troyline.odds.schemas import OddsTheme
 from troyline.odds.selection import select_markets
@@ -12,14 +13,7 @@ from troyline.odds.selection import select_markets
 
 def refresh_odds(engine: Engine, feed: OddsFeed) -> None:
     """Replace the markets of each theme. A theme whose fetch fails keeps its stored markets."""
-    failures = []
-    for theme in OddsTheme:
-        try:
-            refresh_theme(engine, feed, theme)
-        except FeedError as error:
-            failures.append(f"{theme}: {error}")
-    if failures:
-        raise FeedError("; ".join(failures))
+    refresh_each(OddsTheme, partial(refresh_theme, engine, feed))
 
 
 def refresh_theme(engine: Engine, feed: OddsFeed, theme: OddsTheme) -> None:

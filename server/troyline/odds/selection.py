@@ -4,7 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Iterable
 
-from troyline.feeds.signal_protocols import FeedMarket
+from troyline.feeds.protocols import FeedMarket
 from troyline.news.relevance import mentions_other_economy
 from troyline.odds.schemas import OddsTheme
 

@@ -1,10 +1,12 @@
 import logging
+from functools import partial
 
 from sqlalchemy import Engine
 from sqlmodel import Session
 
 from troyline.clock import get_now
 from troyline.errors import FeedError
+from troyline.feeds.batches import refresh_each
 from troyline.feeds.protocols import YieldFeed
 from troyline.history.cursors import get_fetch_start, read_cursor_day, store_cursor
 from troyline.history.queries import store_feed_values
@@ -14,14 +16,7 @@ logger = logging.getLogger(__name__)
 
 
 def refresh_yields(engine: Engine, feed: YieldFeed) -> None:
-    failures = []
-    for series in YieldSeries:
-        try:
-            refresh_series(engine, feed, series)
-        except FeedError as error:
-            failures.append(f"{series}: {error}")
-    if failures:
-        raise FeedError("; ".join(failures))
+    refresh_each(YieldSeries, partial(refresh_series, engine, feed))
 
 
 def refresh_series(engine: Engine, feed: YieldFeed, series: YieldSeries) -> None:
