@@ -1,4 +1,4 @@
-import {Text, type TextProps, type TextStyle} from 'react-native';
+import {Platform, Text, type TextProps, type TextStyle} from 'react-native';
 
 import {
   type ColorName,
@@ -17,6 +17,19 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
+/** Inter's own line height, in em. */
+const NATURAL_LINE_HEIGHT = 1.21;
+
+/**
+ * On iOS, a shrinkable text with a fixed line height drops to 4 pt when pixel
+ * rounding makes its frame slightly shorter. Padding gives the same height.
+ */
+function getShrinkableStyle(variant: TextVariant): TextStyle {
+  const {fontSize, lineHeight} = TEXT_VARIANTS[variant];
+  const leading = Math.max(0, lineHeight - fontSize * NATURAL_LINE_HEIGHT);
+  return {lineHeight: undefined, paddingVertical: leading / 2};
+}
+
 export function AppText({
   variant = 'body',
   weight,
@@ -29,6 +42,9 @@ export function AppText({
   const {weight: defaultWeight, ...metrics} = TEXT_VARIANTS[variant];
   const textStyle: TextStyle = {
     ...metrics,
+    ...(Platform.OS === 'ios' &&
+      textProps.adjustsFontSizeToFit &&
+      getShrinkableStyle(variant)),
     fontFamily: FONTS[weight ?? defaultWeight],
     color: colors[color],
     textAlign: align,

@@ -5,6 +5,7 @@ import {RADIUS, SPACING, useColors} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {type Tone, TONE_COLORS} from './Tag';
+import {useAnnouncement} from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;
@@ -15,7 +16,7 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** An inline notice. Screen readers announce it when it appears. */
+/** An inline notice. Screen readers announce a failure when it appears. */
 export function Banner({
   icon,
   message,
@@ -26,6 +27,7 @@ export function Banner({
   const colors = useColors();
   const {text, fill} = TONE_COLORS[tone];
   const color = tone === 'neutral' ? 'text' : text;
+  useAnnouncement(tone === 'loss' ? message : undefined);
 
   return (
     <View style={[styles.banner, {backgroundColor: colors[fill]}, style]}>

@@ -1,8 +1,11 @@
-import type {ReactNode} from 'react';
-import {Modal, Pressable, StyleSheet} from 'react-native';
+import {createContext, type ReactNode, useContext, useEffect} from 'react';
+import {Keyboard, Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {defineStyles} from '../theme';
+
+/** True makes an overlay cover its parent view instead of presenting a modal. */
+export const InlineOverlayContext = createContext(false);
 
 interface OverlayProps {
   label: string;
@@ -17,6 +20,36 @@ interface OverlayProps {
  */
 export function Overlay({label, onClose, children}: OverlayProps) {
   const styles = useStyles();
+  const isInline = useContext(InlineOverlayContext);
+
+  useEffect(() => {
+    if (isInline) {
+      Keyboard.dismiss();
+    }
+  }, [isInline]);
+
+  const content = (
+    <>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </>
+  );
+
+  if (isInline) {
+    return (
+      <View
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
@@ -29,13 +62,7 @@ export function Overlay({label, onClose, children}: OverlayProps) {
       <GestureHandlerRootView
         style={styles.backdrop}
         onAccessibilityEscape={onClose}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
+        {content}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,6 +1,6 @@
 import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {
@@ -15,7 +15,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {defineStyles, RADIUS, SPACING} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
-import {Overlay} from './Overlay';
+import {InlineOverlayContext, Overlay} from './Overlay';
+import {useFocusedFieldScroll} from './useFocusedFieldScroll';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 80;
@@ -27,14 +28,21 @@ interface SheetProps {
   onClose: () => void;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /**
+   * A dialog whose answer can close the sheet. On iOS it gets no modal of its own:
+   * of two nested modals that unmount together, the outer one stays and blocks touches.
+   */
+  dialog?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while mounted. */
-export function Sheet({title, onClose, footer, children}: SheetProps) {
+export function Sheet({title, onClose, footer, dialog, children}: SheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {scrollViewRef, contentRef, revealFocusedField} =
+    useFocusedFieldScroll();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
@@ -59,14 +67,19 @@ export function Sheet({title, onClose, footer, children}: SheetProps) {
     },
   });
 
+  const safeArea = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, {paddingTop: insets.top + SPACING.xl}]}>
-        <Animated.View
-          style={[styles.sheet, {paddingBottom: insets.bottom}, slideStyle]}>
+        <Animated.View style={[styles.sheet, safeArea, slideStyle]}>
           <GestureDetector gesture={dismissGesture}>
             <View style={styles.header}>
               <View style={styles.grabber} />
@@ -80,12 +93,18 @@ export function Sheet({title, onClose, footer, children}: SheetProps) {
           </GestureDetector>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
+            ref={scrollViewRef}
+            onLayout={revealFocusedField}>
+            <View ref={contentRef} collapsable={false} style={styles.content}>
+              {children}
+            </View>
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <InlineOverlayContext value={Platform.OS === 'ios'}>
+        {dialog}
+      </InlineOverlayContext>
     </Overlay>
   );
 }

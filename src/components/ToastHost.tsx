@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppDispatch, useAppSelector} from '../hooks/storeHooks';
@@ -7,6 +7,7 @@ import {selectToast, toastDismissed} from '../store/toastSlice';
 import {defineStyles, RADIUS, SPACING} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {useAnnouncement} from './useAnnouncement';
 
 const DURATION_MS = {success: 2500, error: 6000};
 
@@ -19,12 +20,12 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => dispatch(toastDismissed()),
       DURATION_MS[toast.tone],

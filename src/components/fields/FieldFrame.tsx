@@ -3,6 +3,7 @@ import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {defineStyles, RADIUS, SPACING} from '../../theme';
 import {AppText} from '../AppText';
+import {useAnnouncement} from '../useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -30,6 +31,7 @@ export function FieldFrame({
 }: FieldFrameProps) {
   const styles = useStyles();
   const hasError = errorMessage !== undefined;
+  useAnnouncement(errorMessage && `${label}, ${errorMessage}`);
 
   return (
     <View style={[styles.field, style]}>
@@ -48,7 +50,6 @@ export function FieldFrame({
       {(hasError || hint !== undefined) && (
         <AppText
           role={hasError ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={hasError ? 'loss' : 'secondary'}>
           {errorMessage ?? hint}
