@@ -24,7 +24,7 @@ import {
   useSaleField,
 } from './saleForm';
 
-/** A longer open quantity would leave no room to type beside it. */
+/** A longer open quantity does not fit beside the typed text. */
 const MAX_SUFFIX_LENGTH = 5;
 
 interface SaleFieldsProps {
@@ -63,7 +63,7 @@ export function SaleFields({
   ];
 
   function changeUnitType(value: UnitType): void {
-    // A karat or a price of one unit type says nothing about another.
+    // The karat and the price apply to the previous unit type only.
     if (value !== unitType.value) {
       form.batch(() => {
         unitType.onChange(value);

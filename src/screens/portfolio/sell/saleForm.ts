@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -34,14 +35,18 @@ export interface SaleValues {
 
 export const useSaleField = defineFormField<SaleValues>();
 
-/** What the values of the form amount to. */
-export interface SaleDraft {
+/** The lots that a sale of one unit type, karat and date can consume. */
+interface LotSelection {
   /** The karats of the unit type's open lots. More than one requires a choice. */
   karats: number[];
   eligibleLots: Holding[];
   availableQuantity: number;
   /** True when the sale date excludes lots that are otherwise eligible. */
   hasLaterLots: boolean;
+}
+
+/** The parsed values of the form, and the lots that they consume. */
+export interface SaleDraft extends LotSelection {
   isOversold: boolean;
   consumedLots: ConsumedLot[] | undefined;
   errors: Partial<Record<keyof SaleValues, string>>;
@@ -55,6 +60,31 @@ export interface SaleReader {
   readDraft: (values: SaleValues) => SaleDraft;
 }
 
+function selectLots(
+  openLots: readonly Holding[],
+  karat: number | undefined,
+  soldAt: IsoDate,
+): LotSelection {
+  const eligibleLots = filterEligibleLots(openLots, {soldAt, karat});
+  return {
+    karats: listKarats(openLots),
+    eligibleLots,
+    availableQuantity: getOpenQuantity(eligibleLots),
+    hasLaterLots: openLots.some(
+      lot => lot.purchasedAt > soldAt && lot.karat === (karat ?? lot.karat),
+    ),
+  };
+}
+
+/** The form validates and renders on every key; few keys change the lots. */
+function createLotCache({holdings}: Portfolio) {
+  return {
+    lotsByUnitType: groupOpenLots(holdings),
+    getSelection: lruMemoize(selectLots),
+    getAllocation: lruMemoize(allocateLots),
+  };
+}
+
 export function useSaleReader(
   portfolio: Portfolio,
   currency: CurrencyCode,
@@ -64,24 +94,23 @@ export function useSaleReader(
   const readNumber = useNumberInput();
   const readQuantity = useQuantityInput();
   const {formatQuantity} = useAmountFormatter();
-  const lotsByUnitType = useMemo(
-    () => groupOpenLots(portfolio.holdings),
+  const {lotsByUnitType, getSelection, getAllocation} = useMemo(
+    () => createLotCache(portfolio),
     [portfolio],
   );
 
   function readDraft(values: SaleValues): SaleDraft {
     const {unitType, soldAt} = values;
     const openLots = lotsByUnitType.get(unitType) ?? [];
-    const karats = listKarats(openLots);
     const karat = typeof values.karat === 'number' ? values.karat : undefined;
-    const eligibleLots = filterEligibleLots(openLots, {soldAt, karat});
-    const availableQuantity = getOpenQuantity(eligibleLots);
+    const selection = getSelection(openLots, karat, soldAt);
+    const {karats, eligibleLots, availableQuantity} = selection;
     const quantity = readQuantity(values.quantity);
     const price = readNumber(values.price, 'price');
     const allocation =
       quantity.value === undefined
         ? undefined
-        : allocateLots(eligibleLots, quantity.value);
+        : getAllocation(eligibleLots, quantity.value);
     const dateError = validateDate(soldAt, today);
     const allocationMessages = {
       insufficient: t('sale.oversold', {
@@ -104,12 +133,7 @@ export function useSaleReader(
     const isValid = Object.values(errors).every(error => error === undefined);
 
     return {
-      karats,
-      eligibleLots,
-      availableQuantity,
-      hasLaterLots:
-        filterEligibleLots(openLots, {soldAt: today, karat}).length >
-        eligibleLots.length,
+      ...selection,
       isOversold: allocation?.error === 'insufficient',
       consumedLots: allocation?.lots,
       errors,

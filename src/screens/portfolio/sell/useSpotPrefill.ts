@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useForm} from 'react-final-form';
 
 import {useFormatter} from '../../../context/FormatterContext';
@@ -28,13 +28,16 @@ export function useSpotPrefill(
   const form = useForm<SaleValues>();
   const {decimalSeparator} = useFormatter();
   const spotPrice = useSpotOnDate(soldAt, currency, useOpeningPrice());
-  const lots =
-    consumedLots ??
-    eligibleLots.map(holding => ({holding, qty: holding.remainingQty}));
+  const ouncesPerUnit = useMemo(() => {
+    const lots =
+      consumedLots ??
+      eligibleLots.map(holding => ({holding, qty: holding.remainingQty}));
+    return lots.length > 0 ? getMeanOuncesPerUnit(lots) : undefined;
+  }, [consumedLots, eligibleLots]);
   const priceText =
-    spotPrice === undefined || lots.length === 0 || errors.karat
+    spotPrice === undefined || ouncesPerUnit === undefined || errors.karat
       ? ''
-      : (spotPrice * getMeanOuncesPerUnit(lots))
+      : (spotPrice * ouncesPerUnit)
           .toFixed(getCurrencyDecimals(currency))
           .replace('.', decimalSeparator);
 
