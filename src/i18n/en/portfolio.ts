@@ -37,7 +37,7 @@ export const portfolio = {
   },
   soldOut: {
     title: 'Everything is sold',
-    message: 'Your sales and their gains are under Realized.',
+    message: 'Your sales are under Realized.',
   },
   unavailable: {
     unreadable: {

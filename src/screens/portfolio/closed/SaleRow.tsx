@@ -22,11 +22,8 @@ export function SaleRow({
   const {formatGain, formatUnits, formatUnitPrice, joinSpokenLabel} =
     useAmountFormatter();
   const title = formatUnits(sale.unitType, sale.quantity);
-  const facts = [
-    formatDate(sale.soldAt),
-    formatUnitPrice(sale),
-    gain?.isEstimated ? t('common:estimated') : undefined,
-  ];
+  const facts = [formatDate(sale.soldAt), formatUnitPrice(sale)];
+  const remark = gain?.isEstimated ? t('common:estimated') : undefined;
   const amount = formatGain(gain?.amount, currency);
   const detail = t('closed.runningTotal', {
     amount: formatGain(runningGain?.amount, currency),
@@ -36,12 +33,13 @@ export function SaleRow({
     <LotRow
       unitType={sale.unitType}
       title={title}
-      subtitle={facts.filter(Boolean).join('\n')}
+      facts={facts}
+      remark={remark}
       amount={amount}
       amountColor={getGainColor(gain?.amount, currency)}
       detail={detail}
       detailColor="secondary"
-      label={joinSpokenLabel([title, ...facts, amount, detail])}
+      label={joinSpokenLabel([title, ...facts, remark, amount, detail])}
       onPress={onPress}
     />
   );

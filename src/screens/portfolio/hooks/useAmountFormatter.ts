@@ -15,7 +15,7 @@ export const AMOUNT_MASK = '••••';
 
 type PricedLot = Pick<Holding, 'unitType' | 'pricePerUnit' | 'currency'>;
 
-export interface AmountFormatter extends Pick<
+interface AmountFormatter extends Pick<
   NumberFormatter,
   'formatMoney' | 'formatQuantity'
 > {

@@ -7,7 +7,7 @@ import {toastShown} from '../../../store/toastSlice';
 import type {AppThunk} from '../../../store/types';
 
 /** Resolves with the message of a failure, or with undefined after success. */
-export type PortfolioWrite = (
+type PortfolioWrite = (
   write: AppThunk<Promise<void>>,
   successMessage?: string,
 ) => Promise<string | undefined>;

@@ -32,11 +32,11 @@ export function HoldingRow({position}: HoldingRowProps) {
   const {unitType, quantity, remainingQty, isGift} = holding;
   const title = amounts.formatLot(holding, remainingQty);
   const note = holding.note.replace(/\s+/g, ' ');
-  const purchaseFacts = [
+  const facts = [
     formatDate(holding.purchasedAt),
     isGift ? note : amounts.formatUnitPrice(holding),
-  ];
-  const otherFacts = [
+  ].filter(Boolean);
+  const remark = [
     remainingQty < quantity &&
       t('lot.remaining', {
         remaining: amounts.formatQuantity(remainingQty),
@@ -44,10 +44,9 @@ export function HoldingRow({position}: HoldingRowProps) {
       }),
     position.cost?.isEstimated && t('common:estimated'),
     !isGift && note,
-  ];
-  const factLines = [purchaseFacts, otherFacts]
-    .map(facts => facts.filter(Boolean).join(' · '))
-    .filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const amount = amounts.formatMoney(marketValue, currency);
   const detail = isGift
     ? t('gift')
@@ -58,14 +57,16 @@ export function HoldingRow({position}: HoldingRowProps) {
       unitType={unitType}
       isGift={isGift}
       title={title}
-      subtitle={factLines.join('\n')}
+      facts={facts}
+      remark={remark}
       amount={amount}
       detail={detail}
       detailColor={isGift ? 'primary' : getGainColor(unrealizedGain, currency)}
       label={amounts.joinSpokenLabel([
         t(`common:units.${unitType}.name`),
         title,
-        ...factLines,
+        ...facts,
+        remark,
         amount,
         detail,
       ])}

@@ -1,8 +1,9 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
-import {CardSegment} from '../../../components/Card';
+import {Card, CardSegment} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {
   CONTENT_PADDING,
@@ -17,6 +18,7 @@ import type {Portfolio} from '../../../domain/portfolio/types';
 import type {UnitType} from '../../../domain/units';
 import {useAppSelector} from '../../../hooks/storeHooks';
 import {selectCurrency} from '../../../store/settingsSlice';
+import {SPACING} from '../../../theme';
 import {useConversion} from '../hooks/useConversion';
 import {SellSheet} from '../sell/SellSheet';
 import {GroupHeader} from './GroupHeader';
@@ -102,12 +104,14 @@ export function Overview({portfolio}: OverviewProps) {
           />
         }
         ListEmptyComponent={
-          <EmptyState
-            isCompact
-            icon="check-all"
-            title={t('soldOut.title')}
-            message={t('soldOut.message')}
-          />
+          <Card style={styles.soldOut}>
+            <EmptyState
+              isCompact
+              icon="check-all"
+              title={t('soldOut.title')}
+              message={t('soldOut.message')}
+            />
+          </Card>
         }
       />
       {sellingUnitType && (
@@ -119,3 +123,7 @@ export function Overview({portfolio}: OverviewProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  soldOut: {marginTop: SPACING.md},
+});

@@ -8,7 +8,7 @@ interface RetryBannerProps {
   message: string;
 }
 
-/** Reports missing market data without taking the screen from the holdings. */
+/** Reports missing market data while the holdings stay visible. */
 export function RetryBanner({message}: RetryBannerProps) {
   const {t} = useTranslation();
   const {isRefreshing, refreshData} = useRefresh();

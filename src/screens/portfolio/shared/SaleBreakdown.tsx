@@ -42,7 +42,9 @@ export function SaleBreakdown({
   const gainColor = getGainColor(gain?.amount, currency);
 
   function renderLot({holding, qty, cost: lotCost}: ValuedLot) {
-    const label = `${formatLot(holding, qty)} · ${formatDate(holding.purchasedAt)}`;
+    // A long label wraps before the date, not inside it.
+    const date = formatDate(holding.purchasedAt).replace(/ /g, '\u00a0');
+    const label = `${formatLot(holding, qty)} · ${date}`;
     const value = holding.isGift ? t('gift') : formatMoney(lotCost, currency);
     const row = (
       <DetailRow

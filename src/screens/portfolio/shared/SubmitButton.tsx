@@ -23,7 +23,7 @@ export function SubmitButton({label}: SubmitButtonProps) {
   } = useFormState();
 
   function submitOnce(): void {
-    // The rendered state can be one tap behind the form's own.
+    // The rendered state is stale for a second tap in the same frame.
     const state = form.getState();
     if (!state.submitting && !state.submitSucceeded) {
       Keyboard.dismiss();
