@@ -3,7 +3,7 @@ import {expect, type Page} from '@playwright/test';
 import type {Portfolio} from '../src/domain/portfolio/types';
 import type {AppDriver} from './support/AppDriver';
 
-export interface PurchaseEntry {
+interface PurchaseEntry {
   unit: string;
   quantity: string;
   karat?: string;
@@ -12,7 +12,7 @@ export interface PurchaseEntry {
   date?: string;
 }
 
-export interface SaleEntry {
+interface SaleEntry {
   unit?: string;
   quantity: string;
   price: string;

@@ -1,7 +1,7 @@
 import {PORTFOLIO} from '../__tests__/transfer/support';
 import {encodeBackup} from '../src/domain/transfer/backup';
 import {expect, NOW, test} from './support/fixtures';
-import {chooseFile, openImport} from './transferSupport';
+import {chooseFile, openImport} from './transferSteps';
 
 const HEADER = 'Date,Item,Quantity,Unit,Karat,Unit price,Gift';
 

@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {PORTFOLIO} from '../__tests__/transfer/support';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
-import {chooseFile, exportFile, openImport} from './transferSupport';
+import {chooseFile, exportFile, openImport} from './transferSteps';
 
 const PREMIUM = {entitlement: 'premium'};
 

@@ -57,3 +57,13 @@ it('reads a row whose Type is Gift as a gift', () => {
 
   expect(readHoldings(lines)).toMatchObject([{isGift: true}]);
 });
+
+it('refuses an ounce coin whose Size is not one ounce', () => {
+  const lines = [
+    'Date,Item,Size,Qty,Total',
+    '2020-03-15,Gold Eagle,1 oz,4,£6000',
+    '2020-03-15,Gold Eagle,1/10 oz,4,£700',
+  ];
+
+  expect(readErrors(lines)).toEqual([[3, 'Size', 'coinSize']]);
+});

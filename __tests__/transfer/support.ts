@@ -10,24 +10,17 @@ import type {Answers} from '../../src/domain/transfer/spreadsheet/questions';
 import {readTable} from '../../src/domain/transfer/spreadsheet/readTable';
 import {parseTable} from '../../src/domain/transfer/spreadsheet/table';
 import type {FakeServices} from '../../dev/fakes/createFakeServices';
+import {createHoldingFixture} from '../../e2e/portfolioFixtures';
 
 export const HEADER = 'Date,Quantity,Unit,Karat,Unit price,Currency';
 
 export function buildHolding(overrides: Partial<Holding> = {}): Holding {
-  return {
-    id: 'holding-1',
+  return createHoldingFixture('holding-1', {
     unitType: 'oz',
     quantity: 2,
-    karat: 24,
-    pricePerUnit: 1800,
-    currency: 'USD',
     purchasedAt: '2020-03-15',
-    isGift: false,
-    note: '',
-    remainingQty: overrides.quantity ?? 2,
-    createdAt: '2026-01-01T00:00:00.000Z',
     ...overrides,
-  };
+  });
 }
 
 /** 2 oz bought at 1800, of which 0.5 was sold at 1700, and a gifted ring. */
@@ -72,6 +65,10 @@ export function readHoldings(
   answers?: Answers,
 ): HoldingInput[] {
   return readCsv(lines, answers).rows?.map(row => row.holding) ?? [];
+}
+
+export function listQuestionKinds(lines: string[]) {
+  return readCsv(lines).questions.map(question => question.kind);
 }
 
 /** Returns each error as its row number, column header and code. */

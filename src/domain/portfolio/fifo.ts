@@ -17,12 +17,12 @@ export interface LotFilter {
   karat?: number;
 }
 
-export type Allocation =
+type Allocation =
   | {lots: ConsumedLot[]; error?: undefined}
   | {lots?: undefined; error: 'insufficient' | 'tooPrecise'};
 
 /** Orders purchases before gifts, then by purchase date, then by creation time. */
-export function compareFifoOrder(left: Holding, right: Holding): number {
+function compareFifoOrder(left: Holding, right: Holding): number {
   if (left.isGift !== right.isGift) {
     return left.isGift ? 1 : -1;
   }

@@ -15,7 +15,7 @@ import {
 } from './fifo';
 import type {Holding, Portfolio, Sale, SaleLot} from './types';
 
-export type SaleTerms = Pick<Sale, 'pricePerUnit' | 'currency' | 'soldAt'>;
+type SaleTerms = Pick<Sale, 'pricePerUnit' | 'currency' | 'soldAt'>;
 
 export type SaleOrder = SaleTerms &
   LotFilter &

@@ -8,7 +8,7 @@ import type {ConsumedLot} from './fifo';
 const MAX_CLOSE_AGE_MS = 7 * DAY_MS;
 
 /** Gold in USD per troy ounce. */
-export interface SpotPrices {
+interface SpotPrices {
   today: IsoDate;
   livePrice: number | undefined;
   dailyCloses: Series;

@@ -7,7 +7,7 @@ import {getRealizedGain, listClosedPositions} from './sales';
 import type {Holding, Portfolio} from './types';
 
 /** Open gold and its cost. It does not depend on the spot price. */
-export interface Position {
+interface Position {
   purchasedOunces: number;
   giftOunces: number;
   /** Undefined when it needs an exchange rate that is not known. */

@@ -154,6 +154,8 @@ export const transfer = {
     noUnit:
       'Add a Unit column, or write the row’s total weight here, like 10 g.',
     unitMismatch: 'This is for a different unit than the rest of the row.',
+    coinSize:
+      'This coin counts as 1 oz. For another size, give the row’s total weight as its quantity, like 0.4 oz.',
     unknownKarat: 'Use a whole karat from 9 to 24, or its hallmark, like 916.',
     fixedKarat:
       'This coin or bar comes in another karat. Leave the cell empty, or enter it by weight.',

@@ -9,7 +9,7 @@ import {selectPortfolio} from '../../store/portfolio/portfolioSlice';
 import {exportPortfolio} from '../../store/transfer/exportThunks';
 import {defineStyles, SPACING} from '../../theme';
 import {ErrorBanner} from '../transfer/ErrorBanner';
-import {useAction} from '../transfer/useAction';
+import {useAsyncAction} from '../transfer/useAsyncAction';
 
 interface CrashScreenProps {
   onRestart: () => void;
@@ -23,7 +23,9 @@ export function CrashScreen({onRestart}: CrashScreenProps) {
   const hasHoldings = useAppSelector(
     state => selectPortfolio(state).holdings.length > 0,
   );
-  const {isBusy, errorMessage, runAction} = useAction(() => t('export.failed'));
+  const {isBusy, errorMessage, runAction} = useAsyncAction(() =>
+    t('export.failed'),
+  );
 
   async function exportBackup(): Promise<void> {
     await dispatch(exportPortfolio('backup'));

@@ -4,7 +4,7 @@ import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {useAppDispatch} from '../../hooks/storeHooks';
 import {toastShown} from '../../store/toastSlice';
 import {deleteAllData} from '../../store/transfer/deleteAllData';
-import {useAction} from './useAction';
+import {useAsyncAction} from './useAsyncAction';
 
 interface DeleteAllDialogProps {
   onClose: () => void;
@@ -13,7 +13,7 @@ interface DeleteAllDialogProps {
 export function DeleteAllDialog({onClose}: DeleteAllDialogProps) {
   const {t} = useTranslation('transfer');
   const dispatch = useAppDispatch();
-  const {isBusy, errorMessage, runAction} = useAction(() =>
+  const {isBusy, errorMessage, runAction} = useAsyncAction(() =>
     t('deleteAll.failed'),
   );
 

@@ -22,7 +22,7 @@ import {
 } from '../../store/transfer/exportThunks';
 import {SPACING, useColors} from '../../theme';
 import {ErrorBanner} from './ErrorBanner';
-import {useAction} from './useAction';
+import {useAsyncAction} from './useAsyncAction';
 import {useTransferText} from './useTransferText';
 
 interface ExportSheetProps {
@@ -43,7 +43,7 @@ function ExportOptions({onClose}: ExportSheetProps) {
   const {holdings, sales} = portfolio;
   const currencies = useMemo(() => listCurrencies(portfolio), [portfolio]);
   const {rates} = useExchangeRates(currencies);
-  const {errorMessage, runAction} = useAction(() => t('export.failed'));
+  const {errorMessage, runAction} = useAsyncAction(() => t('export.failed'));
 
   function shareExport(kind: ExportKind): Promise<void> {
     return runAction(async () => {

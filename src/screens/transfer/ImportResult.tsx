@@ -9,7 +9,7 @@ import {replacePortfolio} from '../../store/portfolio/portfolioThunks';
 import {toastShown} from '../../store/toastSlice';
 import type {ImportReceipt} from '../../store/transfer/importThunks';
 import {ImportStep} from './ImportStep';
-import {useAction} from './useAction';
+import {useAsyncAction} from './useAsyncAction';
 import {useTransferText} from './useTransferText';
 
 interface ImportResultProps {
@@ -22,7 +22,7 @@ export function ImportResult({receipt, onUndone}: ImportResultProps) {
   const {describeRecords} = useTransferText();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const {isBusy, errorMessage, runAction} = useAction(() =>
+  const {isBusy, errorMessage, runAction} = useAsyncAction(() =>
     t('result.undoFailed'),
   );
   const {kind, holdingCount, saleCount, previous} = receipt;

@@ -15,7 +15,7 @@ import {ImportIntro} from './ImportIntro';
 import {ImportResult} from './ImportResult';
 import type {ImportControls} from './ImportStep';
 import {SpreadsheetPreview} from './SpreadsheetPreview';
-import {useAction} from './useAction';
+import {useAsyncAction} from './useAsyncAction';
 import {useTransferText} from './useTransferText';
 
 function ImportFlow() {
@@ -26,10 +26,10 @@ function ImportFlow() {
   const isLoading = useAppSelector(selectPortfolioStatus) === 'loading';
   const [file, setFile] = useState<ImportFile | null>(null);
   const [receipt, setReceipt] = useState<ImportReceipt>();
-  const reading = useAction(
+  const reading = useAsyncAction(
     error => describeImportError(error) ?? t('fileErrors.unreadable'),
   );
-  const saving = useAction(
+  const saving = useAsyncAction(
     error => describeImportError(error) ?? t('import.saveFailed'),
   );
 

@@ -4,9 +4,8 @@ import {EMPTY_PORTFOLIO} from '../../domain/portfolio/holdings';
 import type {Portfolio} from '../../domain/portfolio/types';
 import type {LoadResult} from '../persistence/documentStore';
 
-/** Unless it is `ready`, `selectPortfolio` is empty and says nothing about the files. */
-export type PortfolioStatus =
-  'loading' | 'ready' | 'unreadable' | 'newerVersion';
+/** Unless it is `ready`, `selectPortfolio` is empty, whatever the files contain. */
+type PortfolioStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
 
 interface PortfolioState {
   status: PortfolioStatus;

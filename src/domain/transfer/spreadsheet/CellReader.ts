@@ -13,7 +13,7 @@ import type {
 } from './questions';
 import {getCellText, type Row, type Table} from './table';
 
-export type CellErrorCode =
+type CellErrorCode =
   | `number.${Exclude<NumberError, 'required'>}`
   | `date.${DateError | 'mixedOrders' | 'serialNumber'}`
   | 'empty'
@@ -21,6 +21,7 @@ export type CellErrorCode =
   | 'unknownUnit'
   | 'noUnit'
   | 'unitMismatch'
+  | 'coinSize'
   | 'unknownKarat'
   | 'fixedKarat'
   | 'unknownCurrency'

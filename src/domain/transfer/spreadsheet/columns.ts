@@ -20,12 +20,13 @@ const FIELD_NAMES = {
   note: 'note, comment, memo, remark',
   /** Names the piece: it can give the unit or the metal, and joins the note. */
   item: 'item, description, name, product, coin',
+  size: 'size, coin size',
   metal: 'metal',
   action: 'action, transaction, transaction type, side, buy/sell, status, type',
   saleDate: 'sale date, date sold, sold at, sold on, sell date',
 };
 
-export type Field = keyof typeof FIELD_NAMES;
+type Field = keyof typeof FIELD_NAMES;
 
 const FIELDS_BY_NAME = indexNames(FIELD_NAMES);
 
@@ -48,7 +49,7 @@ export interface Columns extends Partial<Record<Field, Column>> {
   markers: Column[];
 }
 
-export const NOTE_FIELDS: readonly Field[] = ['note', 'item'];
+export const NOTE_FIELDS: readonly Field[] = ['note', 'item', 'size'];
 const MARKER_FIELDS: readonly Field[] = ['item', 'metal', 'action', 'saleDate'];
 
 type ColumnMeaning = Omit<Column, 'index' | 'header'>;

@@ -7,7 +7,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** The date that a cell means under each order in which it is valid. */
 export type DateReadings = Partial<Record<DateOrder, IsoDate>>;
 
-export interface DateCell {
+interface DateCell {
   readings: DateReadings;
   /** Set when every valid order gives the same date. */
   onlyDate?: IsoDate;

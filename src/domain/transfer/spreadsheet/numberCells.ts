@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import {type DecimalSeparator, parseNumberInput} from '../../numberInput';
 
-export interface NumberCell {
+interface NumberCell {
   digits: string;
   /** The unit or currency beside the digits; empty when there is none. */
   label: string;

@@ -6,7 +6,7 @@ import {parseFlag} from './names';
 import {readDate} from './readDate';
 import {readQuantity} from './readNumber';
 import {readPrice} from './readPrice';
-import {findNominalCoin, readKarat, readUnit} from './readUnit';
+import {checkCoinSize, findNominalCoin, readKarat, readUnit} from './readUnit';
 
 export interface ImportedRow {
   /** Its `quantity` is what the user still holds: 0 for a fully sold row. */
@@ -100,6 +100,7 @@ export function readRow(reader: CellReader): ImportedRow | undefined {
     return undefined;
   }
 
+  checkCoinSize(reader, unitType);
   const rateUnit = columns.unitPrice?.unitType ?? unitType;
   if (rateUnit !== unitType && reader.getText(columns.unitPrice)) {
     return reader.reportError('unitMismatch', columns.unitPrice);

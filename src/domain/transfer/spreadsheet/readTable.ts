@@ -4,7 +4,7 @@ import type {Question} from './questions';
 import {type ImportedRow, readRow} from './readRow';
 import type {Table} from './table';
 
-export interface TableReading {
+interface TableReading {
   /** Answered questions included, so that the user can change an answer. */
   questions: Question[];
   errors: CellError[];

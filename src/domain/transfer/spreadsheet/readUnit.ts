@@ -9,6 +9,8 @@ import type {QuantityCell} from './readNumber';
 /** Mints strike coins of 1, 1/2, 1/4, 1/10 and 1/20 oz. */
 const NOMINAL_STEPS_PER_OUNCE = 20;
 
+const ONE_OUNCE = /^1([.,]0+)?\s*(troy )?(ozt?|ounce)?$/i;
+
 /** Returns the unit that an item name such as `Krugerrand` gives. */
 function findItemUnit(
   reader: CellReader,
@@ -41,6 +43,15 @@ export function readUnit(
       findItemUnit(reader, [...columns.markers, ...columns.notes]) ??
       reader.reportError('noUnit', columns.quantity))
   );
+}
+
+/** Reports a fractional coin, which its name alone would make a full ounce. */
+export function checkCoinSize(reader: CellReader, unitType: UnitType): void {
+  const column = reader.table.columns.size;
+  const text = reader.getText(column);
+  if (text && isOunceCoin(unitType) && !ONE_OUNCE.test(text)) {
+    reader.reportError('coinSize', column);
+  }
 }
 
 export function readKarat(

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 
 import {useServices} from '../../context/ServicesContext';
 
-interface Action {
+interface AsyncAction {
   isBusy: boolean;
   /** The message for the last failure; cleared when an operation starts. */
   errorMessage: string | undefined;
@@ -12,7 +12,9 @@ interface Action {
 }
 
 /** Tracks the progress and the failure of a control's asynchronous work. */
-export function useAction(describeError: (error: unknown) => string): Action {
+export function useAsyncAction(
+  describeError: (error: unknown) => string,
+): AsyncAction {
   const {haptics} = useServices();
   // A second tap can arrive before the render that disables the control.
   const isRunning = useRef(false);
