@@ -142,9 +142,9 @@ test.describe('at 00:30 in Hong Kong', () => {
 
     await addPurchase(app, {unit: 'Taels (HK)', quantity: '1', price: '2400'});
 
-    await expect(page.getByRole('button', {name: /^Taels/})).toHaveText(
-      /Jan 12, 2027.*\$2,406\.74/,
-    );
+    await expect(
+      page.getByRole('button', {name: /^Taels/}),
+    ).toHaveAccessibleName(/Jan 12, 2027.*\$2,406\.74/);
   });
 });
 
