@@ -33,6 +33,18 @@ describe('the Sell sheet', () => {
     );
   });
 
+  it('rounds the prefilled price as the screens round it', async () => {
+    await openPortfolio(createPortfolio({}), ({stub}) =>
+      stub.market.setQuote('XAU', {price: 2049.995}),
+    );
+
+    await pressControl('button', 'Sell');
+
+    expect(screen.getByLabelText('Price per bar')).toHaveDisplayValue(
+      '2050.00',
+    );
+  });
+
   it('replaces a typed price when the unit changes', async () => {
     await openPortfolio(createPortfolio({}, {unitType: 'g'}));
     await enterSale('1', '2100');

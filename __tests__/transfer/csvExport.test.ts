@@ -11,6 +11,7 @@ import {
 import {MAX_HOLDINGS} from '../../src/domain/transfer/limits';
 import {parseTable} from '../../src/domain/transfer/spreadsheet/table';
 import {UNIT_TYPES, UNITS} from '../../src/domain/units';
+import {createPortfolio, NO_RATES, sellLots} from '../portfolio/builders';
 import {
   buildHolding,
   catchImportError,
@@ -19,8 +20,6 @@ import {
   readCsv,
   readHoldings,
 } from './support';
-
-const NO_RATES = {latest: undefined, history: {}};
 
 describe('holdings export', () => {
   it('writes a note that looks like a formula as text', () => {
@@ -72,6 +71,12 @@ describe('sales export', () => {
     expect(encodeSalesCsv(PORTFOLIO, NO_RATES).split('\r\n')[1]).toBe(
       '2022-10-20,troy oz,0.5,1700,USD,850,0,900,-50',
     );
+  });
+
+  it('rounds half a cent as the screens do', () => {
+    const portfolio = sellLots(createPortfolio({}), {pricePerUnit: 2049.995});
+
+    expect(encodeSalesCsv(portfolio, NO_RATES)).toContain(',USD,2050,');
   });
 
   it('converts the cost at the rate of the purchase date', () => {

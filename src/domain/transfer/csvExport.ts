@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import Papa from 'papaparse';
 
-import {getCurrencyDecimals} from '../currency';
+import {roundMoney} from '../currency';
 import type {ExchangeRates} from '../exchangeRates';
 import {createLotResolver, valueSale} from '../portfolio/sales';
 import type {Holding, Portfolio} from '../portfolio/types';
@@ -85,14 +85,15 @@ export function encodeSalesCsv(
       gain && !gain.isEstimated
         ? [proceeds, giftProceeds, cost, gain.amount]
         : [proceeds, giftProceeds, sale.costBasis, sale.realizedGain];
-    const decimals = getCurrencyDecimals(currency);
     return [
       sale.soldAt,
       getUnitName(sale.unitType),
       formatDecimal(sale.quantity),
       formatDecimal(sale.pricePerUnit),
       currency,
-      ...amounts.map(amount => Number(amount?.toFixed(decimals))),
+      ...amounts.map(amount =>
+        amount === undefined ? '' : roundMoney(amount, currency),
+      ),
     ];
   });
   return encodeCsv(SALE_HEADERS, rows);

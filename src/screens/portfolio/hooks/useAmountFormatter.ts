@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getSignColor} from '../../../components/AmountText';
 import {useFormatter} from '../../../context/FormatterContext';
-import {type CurrencyCode, getCurrencyDecimals} from '../../../domain/currency';
+import {type CurrencyCode, roundMoney} from '../../../domain/currency';
 import type {NumberFormatter} from '../../../domain/formatting/numberFormatter';
 import type {Holding} from '../../../domain/portfolio/types';
 import {UNITS, type UnitType} from '../../../domain/units';
@@ -37,9 +37,7 @@ export function getGainColor(
   gain: number | undefined,
   currency: CurrencyCode,
 ): ColorName {
-  return getSignColor(
-    gain && Number(gain.toFixed(getCurrencyDecimals(currency))),
-  );
+  return getSignColor(gain && roundMoney(gain, currency));
 }
 
 /** Formats the user's own money and quantities, and masks them when hidden. */

@@ -2,7 +2,11 @@ import {useEffect, useMemo, useState} from 'react';
 import {useForm} from 'react-final-form';
 
 import {useFormatter} from '../../../context/FormatterContext';
-import {type CurrencyCode, getCurrencyDecimals} from '../../../domain/currency';
+import {
+  type CurrencyCode,
+  getCurrencyDecimals,
+  roundMoney,
+} from '../../../domain/currency';
 import {getMeanOuncesPerUnit} from '../../../domain/portfolio/spotOnDate';
 import {GOLD_SYMBOL} from '../../../domain/quote';
 import {useQuote} from '../../../hooks/useMarketData';
@@ -37,7 +41,7 @@ export function useSpotPrefill(
   const priceText =
     spotPrice === undefined || ouncesPerUnit === undefined || errors.karat
       ? ''
-      : (spotPrice * ouncesPerUnit)
+      : roundMoney(spotPrice * ouncesPerUnit, currency)
           .toFixed(getCurrencyDecimals(currency))
           .replace('.', decimalSeparator);
 
