@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import type {AppServices} from '../../src/services/AppServices';
-import {returnToForeground} from '../premium/support';
+import {returnToForeground} from '../support/appState';
 import {pressControl, renderApp} from '../support/renderApp';
 import {createTestEnvironment} from '../support/testServices';
 import {createAlertEnvironment} from './support';

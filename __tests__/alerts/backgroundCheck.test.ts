@@ -43,6 +43,16 @@ it('converts with the latest exchange rate', async () => {
   expect(services.push.shownMessages[0].body).toMatch(/^€2,200.00/);
 });
 
+it('formats the message in the same digits as the app', async () => {
+  const {services, stub} = await createAlertEnvironment();
+  services.locale = {...services.locale, languageTag: 'ar-EG'};
+  stub.market.setQuote('XAU', {price: 2060});
+
+  await checkAlertsInBackground(services);
+
+  expect(services.push.shownMessages[0].title).toBe('Gold rose to $2,050.00');
+});
+
 it('sends no request without alerts', async () => {
   const {services, stub} = createTestEnvironment();
 

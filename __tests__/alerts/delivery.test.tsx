@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 
 import {QUOTE_POLL_INTERVAL_MS} from '../../src/api/marketApi';
 import {checkAlertsInBackground} from '../../src/store/alerts/backgroundCheck';
-import {changeAppState} from '../premium/support';
+import {changeAppState} from '../support/appState';
 import {
   advanceTime,
   pressControl,
@@ -87,4 +87,35 @@ it('reports a crossing that cannot be saved', async () => {
   await pollPrice(environment, 2060);
 
   expect(screen.getByText(/could not be updated/)).toBeOnTheScreen();
+});
+
+it('waits for the current exchange rate before it fires', async () => {
+  const {services, stub} = await createAlertEnvironment({
+    currency: 'EUR',
+    targetPrice: 1850,
+  });
+  await renderApp(services);
+  stub.market.setQuote('XAU', {price: 2060});
+  stub.market.fxRates.rates.EUR = 0.88;
+  stub.setSwitches({delayMs: 1000, match: '/fx'});
+
+  await relaunchApp(services);
+  await advanceTime(2000);
+
+  expect(services.push.shownMessages).toEqual([]);
+});
+
+it('fires at the cached exchange rate when its request fails', async () => {
+  const {services, stub} = await createAlertEnvironment({
+    currency: 'EUR',
+    targetPrice: 1850,
+  });
+  await renderApp(services);
+  stub.market.setQuote('XAU', {price: 2060});
+  stub.setSwitches({delayMs: 1000, fault: 'error', match: '/fx'});
+
+  await relaunchApp(services);
+  await advanceTime(2000);
+
+  expect(services.push.shownMessages).toHaveLength(1);
 });

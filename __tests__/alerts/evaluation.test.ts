@@ -59,6 +59,10 @@ describe('evaluateAlert', () => {
     expect(listCrossings({}, [2049.994, 2049.996])).toEqual([2049.996]);
   });
 
+  it('rounds a tie up, as the display does', () => {
+    expect(listCrossings({}, [2049.995])).toEqual([2049.995]);
+  });
+
   it('compares in the currency and unit of the alert', () => {
     const target = {currency: 'EUR', priceUnit: 'g', targetPrice: 60} as const;
 

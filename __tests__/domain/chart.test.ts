@@ -10,7 +10,7 @@ import {
   type Resolution,
   sampleSeries,
 } from '../../src/domain/chart/geometry';
-import {coversRange, sliceToRange} from '../../src/domain/chart/ranges';
+import {matchesRange, sliceToRange} from '../../src/domain/chart/ranges';
 import {createScrubStops} from '../../src/domain/chart/scrubStops';
 import {getTimeTicks} from '../../src/domain/chart/timeTicks';
 import type {Series} from '../../src/domain/series';
@@ -80,7 +80,7 @@ it('draws a negative series inside the plot', () => {
   expect(createLinePath(points)).toBe('M0,8L300,192');
 });
 
-it('gives closed hours no room on an intraday chart', () => {
+it('gives closed hours no width on an intraday chart', () => {
   const {projection} = layOutSeries(ACROSS_WEEKEND, 'intraday');
 
   const gap =
@@ -145,6 +145,10 @@ it('slices a series to its last year', () => {
   expect(toUtcDate(series[0].t)).toBe('2026-01-10');
 });
 
-it('reports that two years of history do not cover five', () => {
-  expect(coversRange(createCloses(repeatValue(1, 730)), '5Y')).toBe(false);
+it('reports that two years of history are not five', () => {
+  expect(matchesRange(createCloses(repeatValue(1, 730)), '5Y')).toBe(false);
+});
+
+it('reports that two months of history are not one month', () => {
+  expect(matchesRange(createCloses(repeatValue(1, 60)), '1M')).toBe(false);
 });

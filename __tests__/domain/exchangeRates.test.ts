@@ -66,6 +66,24 @@ describe('convertDailySeries', () => {
     );
   });
 
+  it('omits the closes inside a gap of the rates', () => {
+    const closes = createSeries({'2020-01-20': 100, '2020-02-03': 100});
+
+    expect(convertDailySeries(closes, 'EUR', RATES)).toEqual({
+      series: createSeries({'2020-02-03': 85}),
+      isEstimated: false,
+    });
+  });
+
+  it('estimates at the latest rate after the end of the history', () => {
+    const closes = createSeries({'2020-02-11': 100});
+
+    expect(convertDailySeries(closes, 'EUR', RATES)).toEqual({
+      series: createSeries({'2020-02-11': 90}),
+      isEstimated: true,
+    });
+  });
+
   it('estimates at the latest rate until the history arrives', () => {
     const closes = createSeries({'2020-01-03': 100});
 

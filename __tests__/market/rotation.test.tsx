@@ -59,7 +59,7 @@ it('locks to landscape when the button opens fullscreen', async () => {
   expect(orientation.allowedOrientation).toBe('landscape');
 });
 
-it('stays in portrait when fullscreen is closed with the phone sideways', async () => {
+it('stays in portrait when fullscreen is closed with the device in landscape', async () => {
   const orientation = await renderMarket();
   act(() => orientation.rotateDevice('landscape'));
   await resizeWindow(LANDSCAPE);

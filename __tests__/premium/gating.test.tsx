@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {navigationRef} from '../../src/navigation/navigationRef';
+import {returnToForeground} from '../support/appState';
 import {
   advanceTime,
   pressControl,
@@ -8,11 +9,7 @@ import {
   renderApp,
 } from '../support/renderApp';
 import {createTestEnvironment} from '../support/testServices';
-import {
-  countLockedTabs,
-  createFreeEnvironment,
-  returnToForeground,
-} from './support';
+import {countLockedTabs, createFreeEnvironment} from './support';
 
 const LOCKED_TITLE = 'This is part of Premium';
 

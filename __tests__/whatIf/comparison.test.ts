@@ -5,7 +5,7 @@ import type {AssetRecord} from '../../src/domain/whatIf/assets';
 import {runBacktest} from '../../src/domain/whatIf/backtest';
 import {runComparison} from '../../src/domain/whatIf/comparison';
 import type {PurchaseMode} from '../../src/domain/whatIf/schedule';
-import {createSeries} from './createSeries';
+import {createSeries} from '../support/series';
 
 const TODAY = toUtcMidnight('2027-01-11');
 
@@ -93,6 +93,12 @@ it('rejects an outdated history that misses a purchase', () => {
   const {XAU} = compareAssets({XAU: GOLD.slice(0, 2)}, '2026-11-02', 'monthly');
 
   expect(XAU?.error).toEqual({reason: 'endsEarly', boundaryDay: GOLD[1].t});
+});
+
+it('does not buy at the live price in place of missing closes', () => {
+  const {XAU} = compareAssets({XAU: GOLD.slice(0, 3)}, '2027-01-05');
+
+  expect(XAU?.error).toEqual({reason: 'endsEarly', boundaryDay: GOLD[2].t});
 });
 
 it('accepts an outdated history that holds every purchase', () => {

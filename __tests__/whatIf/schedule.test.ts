@@ -3,7 +3,7 @@ import {
   createSchedule,
   type PurchaseMode,
 } from '../../src/domain/whatIf/schedule';
-import {createSeries} from './createSeries';
+import {createSeries} from '../support/series';
 
 const GOLD = createSeries({
   '2026-10-01': 1,

@@ -4,7 +4,7 @@ import {DAY_MS, toUtcMidnight} from '../../src/domain/calendarDate';
 import {solveAnnualReturn, YEAR_MS} from '../../src/domain/whatIf/annualReturn';
 import {runBacktest} from '../../src/domain/whatIf/backtest';
 import {valueBacktest} from '../../src/domain/whatIf/valuation';
-import {createSeries} from './createSeries';
+import {createSeries} from '../support/series';
 
 const TODAY = toUtcMidnight('2027-01-11');
 

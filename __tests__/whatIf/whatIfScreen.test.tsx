@@ -12,7 +12,7 @@ import {
   createTestEnvironment,
   type TestEnvironment,
 } from '../support/testServices';
-import {createSeries} from './createSeries';
+import {createSeries} from '../support/series';
 
 /** Gold doubles, and the S&P 500 gains 25%, over the default five years. */
 function createEnvironment(): TestEnvironment {
@@ -61,6 +61,11 @@ it('opens on a worked example', async () => {
   expect(getFinalValue()).toHaveTextContent('$20,000.00');
   expect(screen.getByLabelText('Gold bought, 10 troy oz')).toBeOnTheScreen();
   expect(screen.getByLabelText('Annual return, +14.86%')).toBeOnTheScreen();
+});
+
+it('lists the result of a benchmark in the legend', async () => {
+  await openWhatIf(createEnvironment());
+
   expect(getLegendRow('SPX')).toHaveTextContent(
     /\$12,500\.00\+25\.0%Without dividends/,
   );

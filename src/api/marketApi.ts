@@ -2,6 +2,7 @@ import {
   type BaseQueryApi,
   createApi,
   fakeBaseQuery,
+  type RootState,
 } from '@reduxjs/toolkit/query/react';
 
 import {MINUTE_MS} from '../domain/calendarDate';
@@ -32,9 +33,7 @@ import type {Quote} from './types';
 export const QUOTE_POLL_INTERVAL_MS = 30_000;
 export const DATA_POLL_INTERVAL_MS = 15 * MINUTE_MS;
 
-interface ApiState {
-  marketApi: {queries: Partial<Record<string, {data?: unknown}>>};
-}
+type ApiState = RootState<Record<never, never>, string, 'marketApi'>;
 
 type QueryResult<T> =
   {data: Snapshot<T>; meta?: {isFromFile: true}} | {error: string};
@@ -71,7 +70,7 @@ async function queryResource<T>(
 const baseApi = createApi({
   reducerPath: 'marketApi',
   baseQuery: fakeBaseQuery<string>(),
-  tagTypes: ['Resource', 'Failed'],
+  tagTypes: ['Resource', 'Retry'],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   invalidationBehavior: 'immediately',
@@ -101,10 +100,18 @@ function defineEndpoint<T, Argument = void>(
     structuralSharing: false,
     queryFn: (argument: Argument, api: BaseQueryApi) =>
       queryResource(getResource(argument), api),
-    providesTags: (_result: unknown, error: unknown, argument: Argument) => [
-      {type: 'Resource' as const, id: getResource(argument).key},
-      ...(error ? (['Failed'] as const) : []),
-    ],
+    providesTags: (
+      result: Snapshot<T> | undefined,
+      error: unknown,
+      argument: Argument,
+    ) => {
+      const {key, isIncomplete} = getResource(argument);
+      const needsRetry = error || (result && isIncomplete?.(result.data));
+      return [
+        {type: 'Resource' as const, id: key},
+        ...(needsRetry ? (['Retry'] as const) : []),
+      ];
+    },
     onQueryStarted: (argument: Argument, lifecycle: QueryLifecycle) =>
       revalidateFileResult(getResource(argument).key, lifecycle),
   };
@@ -129,23 +136,22 @@ const referenceApi = baseApi.injectEndpoints({
   }),
 });
 
+export const selectInstrumentsQuery =
+  referenceApi.endpoints.getInstruments.select(undefined);
+
 /** Quotes follow the instrument list, so that contracts roll without a release. */
-async function getQuotedSymbols({dispatch}: BaseQueryApi): Promise<string[]> {
-  const {data: instruments} = await dispatch(
-    referenceApi.endpoints.getInstruments.initiate(undefined, {
-      subscribe: false,
-    }),
-  );
+function getQuotedSymbols({getState}: BaseQueryApi): string[] {
+  const instruments = selectInstrumentsQuery(getState() as ApiState).data;
   return instruments?.data.map(({symbol}) => symbol) ?? [GOLD_SYMBOL];
 }
 
-/** A good quote shows that the server is back, 15 minutes before other polls would. */
-async function retryFailedQueries({
+/** A successful quote request retries failed and incomplete queries before their poll. */
+async function retryQueries({
   dispatch,
   queryFulfilled,
 }: QueryLifecycle): Promise<void> {
   if (await queryFulfilled.catch(() => undefined)) {
-    dispatch(baseApi.util.invalidateTags(['Failed']));
+    dispatch(baseApi.util.invalidateTags(['Retry']));
   }
 }
 
@@ -153,11 +159,11 @@ export const marketApi = referenceApi.injectEndpoints({
   endpoints: build => ({
     getQuotes: build.query<Snapshot<Quote[]>, void>({
       ...defineEndpoint(() => getQuotesResource([])),
-      queryFn: async (_argument, api) =>
-        queryResource(getQuotesResource(await getQuotedSymbols(api)), api),
+      queryFn: (_argument, api) =>
+        queryResource(getQuotesResource(getQuotedSymbols(api)), api),
       onQueryStarted: async (_argument, lifecycle) => {
         await revalidateFileResult(getQuotesResource([]).key, lifecycle);
-        await retryFailedQueries(lifecycle);
+        await retryQueries(lifecycle);
       },
     }),
   }),

@@ -1,3 +1,4 @@
+import {isIntradayRange} from '../domain/chart/ranges';
 import type {CurrencyCode} from '../domain/currency';
 import {mergeQuotes} from '../domain/quote';
 import {
@@ -26,6 +27,10 @@ const PRICE_SERIES = {
   packing: {pack: packSeries, unpack: unpackSeries},
 };
 
+function isEmptySeries(series: Candle[]): boolean {
+  return series.length === 0;
+}
+
 export function getQuotesResource(
   symbols: readonly string[],
 ): Resource<Quote[]> {
@@ -46,6 +51,8 @@ export function getCandlesResource({
     key: `candles-${symbol}-${range}`,
     path: '/candles',
     params: {symbol, range},
+    // A session without trades has no intraday candles.
+    isIncomplete: isIntradayRange(range) ? undefined : isEmptySeries,
     ...PRICE_SERIES,
   };
 }
@@ -57,6 +64,7 @@ export function getFxHistoryResource(
     key: `fx-${currency}`,
     path: '/fx/history',
     params: {currency},
+    isIncomplete: isEmptySeries,
     ...PRICE_SERIES,
   };
 }

@@ -13,6 +13,8 @@ export interface Resource<T> {
   schema: z.ZodType<T>;
   /** Combines a reply with the cached data. By default the reply replaces it. */
   merge?: (cached: T, reply: T) => T;
+  /** True for valid data that the server has yet to backfill. */
+  isIncomplete?: (data: T) => boolean;
   /** Shrinks the cache file. `schema` validates the result of `unpack`. */
   packing?: {pack(data: T): unknown; unpack(stored: unknown): unknown};
 }
@@ -27,7 +29,7 @@ function getCacheFileName(key: string): string {
   return `${key.replace(/[^\w.-]/g, '_')}.json`;
 }
 
-/** A frozen snapshot spares Immer from walking thousands of candles. */
+/** Immer does not traverse a frozen object, and so skips thousands of candles. */
 function createSnapshot<T>(snapshot: Snapshot<T>): Snapshot<T> {
   return Object.freeze(snapshot);
 }

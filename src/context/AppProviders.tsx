@@ -5,10 +5,11 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
+import {createFormatter} from '../domain/formatting/formatter';
 import type {AppServices} from '../services/AppServices';
 import type {AppStore} from '../store/types';
 import {AppearanceProvider} from './AppearanceProvider';
-import {createFormatter, FormatterContext} from './FormatterContext';
+import {FormatterContext} from './FormatterContext';
 import {ServicesContext} from './ServicesContext';
 
 interface AppProvidersProps {

@@ -1,25 +1,6 @@
 import {createContext, useContext} from 'react';
 
-import {
-  createDateFormatter,
-  type DateFormatter,
-  type DeviceLocale,
-} from '../domain/formatting/dateFormatter';
-import {getDisplayLocale} from '../domain/formatting/displayLocale';
-import {
-  createNumberFormatter,
-  type NumberFormatter,
-} from '../domain/formatting/numberFormatter';
-
-export type Formatter = NumberFormatter & DateFormatter;
-
-export function createFormatter(locale: DeviceLocale): Formatter {
-  const languageTag = getDisplayLocale(locale.languageTag);
-  return {
-    ...createNumberFormatter(languageTag),
-    ...createDateFormatter({...locale, languageTag}),
-  };
-}
+import type {Formatter} from '../domain/formatting/formatter';
 
 export const FormatterContext = createContext<Formatter | null>(null);
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {CURRENCY_CODES, getCurrencyDecimals} from './currency';
+import {CURRENCY_CODES, roundMoney} from './currency';
 import {type ExchangeRates, getLatestRate} from './exchangeRates';
 import {isQuoteFresh, type Quote} from './quote';
 import {getOuncesPerPriceUnit, PRICE_UNITS} from './units';
@@ -39,10 +39,6 @@ export interface AlertMarket {
 
 export type TargetError = 'notPositive' | 'alreadyReached' | 'duplicate';
 
-export function roundPrice(price: number, {currency}: PriceBasis): number {
-  return Number(price.toFixed(getCurrencyDecimals(currency)));
-}
-
 /** Returns the price as it is displayed, so that an alert agrees with Market. */
 export function getAlertPrice(
   basis: PriceBasis,
@@ -53,7 +49,7 @@ export function getAlertPrice(
     return undefined;
   }
   const ounces = getOuncesPerPriceUnit(basis.priceUnit);
-  return roundPrice(quote.price * rate * ounces, basis);
+  return roundMoney(quote.price * rate * ounces, basis.currency);
 }
 
 function isTargetReached(target: AlertTarget, price: number): boolean {

@@ -1,3 +1,5 @@
+import {roundToDecimals} from './rounding';
+
 export const CURRENCY_CODES = [
   'USD',
   'EUR',
@@ -29,4 +31,9 @@ export const CURRENCY_SYMBOLS: Record<CurrencyCode, string> = {
 
 export function getCurrencyDecimals(currency: CurrencyCode): number {
   return currency === 'JPY' ? 0 : 2;
+}
+
+/** Rounds `amount` as it is displayed in `currency`. */
+export function roundMoney(amount: number, currency: CurrencyCode): number {
+  return roundToDecimals(amount, getCurrencyDecimals(currency));
 }

@@ -1,4 +1,5 @@
 import {DAY_MS} from './calendarDate';
+import {roundToDecimals} from './rounding';
 
 export const PLAN_IDS = ['yearly', 'monthly', 'lifetime'] as const;
 
@@ -23,10 +24,10 @@ export interface Entitlement {
   checkedAt: string;
 }
 
-export const MAX_CACHE_AGE_MS = 7 * DAY_MS;
+const MAX_CACHE_AGE_MS = 7 * DAY_MS;
 
 /**
- * Returns whether `entitlement` can stand in for a failed check. `expiresAt` is
+ * Returns whether `entitlement` can replace the result of a failed check. `expiresAt` is
  * ignored, because the store renews a subscription while the phone is offline.
  */
 export function isCacheValid(entitlement: Entitlement, now: number): boolean {
@@ -38,12 +39,12 @@ export function isCacheValid(entitlement: Entitlement, now: number): boolean {
 export function getYearlySaving(plans: readonly Plan[]): number | undefined {
   const yearly = plans.find(({id}) => id === 'yearly');
   const monthly = plans.find(({id}) => id === 'monthly');
-  if (!yearly || !monthly) {
+  if (!yearly || !monthly?.price) {
     return undefined;
   }
   const percent = 100 - (100 * yearly.price) / (12 * monthly.price);
   // Removes binary rounding error, which could turn an exact 50 into 49.
-  const saving = Math.floor(Number(percent.toFixed(6)));
+  const saving = Math.floor(roundToDecimals(percent, 6));
   return saving > 0 ? saving : undefined;
 }
 

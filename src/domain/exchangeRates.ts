@@ -79,8 +79,9 @@ export function scaleSeries(series: Series, factor: number): Series {
 }
 
 /**
- * Converts daily USD closes, each at its own date's rate, in one pass. The
- * result starts where the rates start. Returns undefined when no rate is known.
+ * Converts daily USD closes, each at its own date's rate, in one pass. Closes
+ * before the first rate or inside a gap of the rates, such as August 1971, are
+ * omitted, because their rates never arrive. Returns undefined without any rate.
  */
 export function convertDailySeries(
   usdSeries: Series,
@@ -106,11 +107,12 @@ export function convertDailySeries(
     while (rateIndex + 1 < history.length && history[rateIndex + 1].t <= t) {
       rateIndex += 1;
     }
-    if (rateIndex >= 0) {
-      const rate = history[rateIndex];
-      const isValid = isRateValidOn(rate, t);
-      series.push({t, c: c * (isValid ? rate.c : latestRate)});
-      isEstimated ||= !isValid;
+    const rate = history[rateIndex];
+    if (isRateValidOn(rate, t)) {
+      series.push({t, c: c * rate.c});
+    } else if (rateIndex === history.length - 1) {
+      series.push({t, c: c * latestRate});
+      isEstimated = true;
     }
   }
   return {series, isEstimated};

@@ -8,7 +8,7 @@ import {
   getLatestRate,
   scaleSeries,
 } from '../domain/exchangeRates';
-import {selectFxRatesQuery} from '../store/marketSelectors';
+import {selectDisplayRate, selectFxRatesQuery} from '../store/marketSelectors';
 import {selectCurrency} from '../store/settingsSlice';
 import {useAppSelector} from './storeHooks';
 import {useExchangeRates} from './useExchangeRates';
@@ -25,7 +25,9 @@ export function useDisplaySeries(
 ): Loadable<ConvertedSeries> {
   const currency = useAppSelector(selectCurrency);
   const hasFxError = useAppSelector(
-    state => currency !== 'USD' && selectFxRatesQuery(state).isError,
+    state =>
+      selectDisplayRate(state) === undefined &&
+      selectFxRatesQuery(state).error !== undefined,
   );
   const isIntraday = isIntradayRange(range);
   const {status, data: candles} = useCandles(symbol, range);

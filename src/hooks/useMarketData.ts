@@ -28,17 +28,18 @@ export interface Loadable<T> {
   data: T | undefined;
 }
 
-export interface QueryState<T> {
+interface QueryState<T> {
   currentData?: Snapshot<T>;
-  isError: boolean;
+  /** Unlike `isError`, this stays set while a retry is running. */
+  error?: unknown;
 }
 
 /** Selects only data and status, so that an unchanged poll causes no render. */
-function toLoadable<T>({currentData, isError}: QueryState<T>): Loadable<T> {
+function toLoadable<T>({currentData, error}: QueryState<T>): Loadable<T> {
   if (currentData) {
     return {status: 'ready', data: currentData.data};
   }
-  return {status: isError ? 'error' : 'loading', data: undefined};
+  return {status: error ? 'error' : 'loading', data: undefined};
 }
 
 /** Returns `error` if any status is `error`, else `loading` if any is `loading`. */
@@ -107,10 +108,10 @@ export function usePriceStatus(symbol = GOLD_SYMBOL): LoadStatus {
   return useAppSelector(state => {
     const quotes = selectQuotesQuery(state);
     if (!selectQuote(state, symbol)) {
-      return quotes.isError || quotes.isSuccess ? 'error' : 'loading';
+      return quotes.error || quotes.data ? 'error' : 'loading';
     }
     if (selectDisplayRate(state) === undefined) {
-      return selectFxRatesQuery(state).isError ? 'error' : 'loading';
+      return selectFxRatesQuery(state).error ? 'error' : 'loading';
     }
     return 'ready';
   });

@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
 
-import {
-  DATA_POLL_INTERVAL_MS,
-  marketApi,
-  QUOTE_POLL_INTERVAL_MS,
-} from '../api/marketApi';
+import {marketApi, QUOTE_POLL_INTERVAL_MS} from '../api/marketApi';
 import {isMarketClosed} from '../domain/marketHours';
-import {selectMarketHours, selectQuotesQuery} from '../store/marketSelectors';
+import {
+  selectHasFailedQuery,
+  selectHasUnquotedInstrument,
+  selectMarketHours,
+} from '../store/marketSelectors';
 import {useAppSelector} from './storeHooks';
 import {useClock} from './useClock';
 import {DATA_POLLING} from './useMarketData';
@@ -22,28 +22,32 @@ export function useIsMarketClosed(): boolean {
   return useClock(now => isMarketClosed(hours, now));
 }
 
+function getPollingOptions(isFrequent: boolean) {
+  return isFrequent
+    ? {...LAUNCH_POLLING, pollingInterval: QUOTE_POLL_INTERVAL_MS}
+    : LAUNCH_POLLING;
+}
+
 /** Keeps quotes, exchange rates, instruments and hours current. Mount it once. */
 export function useMarketPolling(): void {
   const isClosed = useIsMarketClosed();
-  const hasQuoteError = useAppSelector(
-    state => selectQuotesQuery(state).error !== undefined,
-  );
+  const hasFailedQuery = useAppSelector(selectHasFailedQuery);
+  const hasUnquotedInstrument = useAppSelector(selectHasUnquotedInstrument);
   const nextChangeAt = useAppSelector(selectMarketHours)?.nextChangeAt;
   const areHoursExpired = useClock(now => now >= (nextChangeAt ?? Infinity));
 
   getInstruments.useQuerySubscription(undefined, LAUNCH_POLLING);
   getFxRates.useQuerySubscription(undefined, LAUNCH_POLLING);
+  // The device's clock can be ahead of the server's, so the first reply may be expired too.
   const {refetch: refetchHours} = getMarketHours.useQuerySubscription(
     undefined,
-    LAUNCH_POLLING,
+    getPollingOptions(areHoursExpired),
   );
-  const {refetch: refetchQuotes} = getQuotes.useQuerySubscription(undefined, {
-    ...LAUNCH_POLLING,
-    pollingInterval:
-      isClosed && !hasQuoteError
-        ? DATA_POLL_INTERVAL_MS
-        : QUOTE_POLL_INTERVAL_MS,
-  });
+  // Each successful quote request also retries the failed queries.
+  const {refetch: refetchQuotes} = getQuotes.useQuerySubscription(
+    undefined,
+    getPollingOptions(!isClosed || hasFailedQuery),
+  );
 
   useEffect(() => {
     if (areHoursExpired) {
@@ -51,4 +55,11 @@ export function useMarketPolling(): void {
       refetchQuotes();
     }
   }, [areHoursExpired, refetchHours, refetchQuotes]);
+
+  // The instrument list can arrive after the quotes, as at the first launch.
+  useEffect(() => {
+    if (hasUnquotedInstrument) {
+      refetchQuotes();
+    }
+  }, [hasUnquotedInstrument, refetchQuotes]);
 }

@@ -26,7 +26,7 @@ const termsSchema = z.object({
   }),
 });
 
-export const DEFAULT_PRICING_TERMS: PricingTerms = {
+const DEFAULT_PRICING_TERMS: PricingTerms = {
   unitType: 'g',
   karat: PURE_KARAT,
   adjustmentKind: 'off',

@@ -28,7 +28,7 @@ export function createAppStore(services: AppServices) {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: dependencies},
-        // Both checks walk every cached candle on every action.
+        // Both checks traverse every cached candle on every action.
         immutableCheck: false,
         serializableCheck: false,
       })

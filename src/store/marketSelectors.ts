@@ -1,25 +1,16 @@
-import {marketApi} from '../api/marketApi';
-import type {FxRates, Instrument, MarketHours} from '../api/types';
+import {marketApi, selectInstrumentsQuery} from '../api/marketApi';
+import type {Snapshot} from '../api/snapshot';
+import type {FxRates, MarketHours} from '../api/types';
 import {getLatestRate} from '../domain/exchangeRates';
 import {GOLD_SYMBOL, type Quote} from '../domain/quote';
 import {selectCurrency} from './settingsSlice';
 import type {RootState} from './types';
 
-const {
-  getQuotes,
-  getFxRates,
-  getInstruments,
-  getMarketHours,
-  getNews,
-  getOdds,
-} = marketApi.endpoints;
+const {getQuotes, getFxRates, getMarketHours} = marketApi.endpoints;
 
 export const selectQuotesQuery = getQuotes.select(undefined);
 export const selectFxRatesQuery = getFxRates.select(undefined);
-const selectInstrumentsQuery = getInstruments.select(undefined);
 const selectMarketHoursQuery = getMarketHours.select(undefined);
-const selectNewsQuery = getNews.select(undefined);
-const selectOddsQuery = getOdds.select(undefined);
 
 /** Returns the quote in USD. */
 export function selectQuote(
@@ -43,23 +34,11 @@ export function selectDisplayRate(state: RootState): number | undefined {
   return getLatestRate({latest}, selectCurrency(state));
 }
 
-/** Returns the live price of `symbol` in the display currency. */
-export function selectLivePrice(
-  state: RootState,
-  symbol: string,
-): number | undefined {
-  const quote = selectQuote(state, symbol);
-  const rate = selectDisplayRate(state);
-  return quote && rate ? quote.price * rate : undefined;
-}
-
 /** Returns the price of one troy ounce of gold in the display currency. */
 export function selectSpotPrice(state: RootState): number | undefined {
-  return selectLivePrice(state, GOLD_SYMBOL);
-}
-
-export function selectInstruments(state: RootState): Instrument[] | undefined {
-  return selectInstrumentsQuery(state).data?.data;
+  const quote = selectQuote(state, GOLD_SYMBOL);
+  const rate = selectDisplayRate(state);
+  return quote && rate ? quote.price * rate : undefined;
 }
 
 export function selectMarketHours(state: RootState): MarketHours | undefined {
@@ -74,28 +53,48 @@ export function selectIsForeground(state: RootState): boolean {
   return state.marketApi.config.focused;
 }
 
+/** Returns whether the loaded quotes lack an instrument of the current list. */
+export function selectHasUnquotedInstrument(state: RootState): boolean {
+  const instruments = selectInstrumentsQuery(state).data?.data ?? [];
+  return (
+    selectQuotesQuery(state).data !== undefined &&
+    instruments.some(({symbol}) => !selectQuote(state, symbol))
+  );
+}
+
+export function selectHasFailedQuery(state: RootState): boolean {
+  return Object.values(state.marketApi.queries).some(query => query?.error);
+}
+
+/** `signals` is the news and the odds; `prices` is every other resource. */
 export type DataSource = 'prices' | 'signals';
 
+function getDataSource(endpointName: string | undefined): DataSource {
+  return endpointName === 'getNews' || endpointName === 'getOdds'
+    ? 'signals'
+    : 'prices';
+}
+
 /**
- * Returns the time of the cached data while it stands in for `source`: without
- * a connection, or after a failed request. Otherwise returns undefined.
+ * Returns the time of the cached data that `source` shows without a connection
+ * or after a failed request: the gold quote's if quotes are affected, else the
+ * oldest `fetchedAt`. Returns undefined when no cached data is affected.
  */
 export function selectOfflineSince(
   state: RootState,
   source: DataSource,
 ): number | undefined {
-  const queries =
-    source === 'prices'
-      ? [selectQuotesQuery(state)]
-      : [selectNewsQuery(state), selectOddsQuery(state)];
-  const staleQuery = queries.find(
-    ({data, error}) =>
-      data && (error !== undefined || !selectIsConnected(state)),
-  );
-  if (!staleQuery) {
-    return undefined;
+  const isStale = (query: {data?: unknown; error?: unknown}) =>
+    query.data !== undefined &&
+    (query.error !== undefined || !selectIsConnected(state));
+
+  if (source === 'prices' && isStale(selectQuotesQuery(state))) {
+    return selectQuote(state, GOLD_SYMBOL)?.ts;
   }
-  return source === 'prices'
-    ? selectQuote(state, GOLD_SYMBOL)?.ts
-    : staleQuery.data?.fetchedAt;
+  const fetchTimes = Object.values(state.marketApi.queries).flatMap(query =>
+    query && getDataSource(query.endpointName) === source && isStale(query)
+      ? (query.data as Snapshot<unknown>).fetchedAt
+      : [],
+  );
+  return fetchTimes.length > 0 ? Math.min(...fetchTimes) : undefined;
 }

@@ -22,7 +22,7 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type ChartStyle = Settings['chartStyle'];
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   currency: 'USD',
   priceUnit: 'oz',
   chartStyle: 'line',

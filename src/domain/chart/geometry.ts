@@ -6,7 +6,7 @@ import {selectDrawnIndexes} from './downsample';
 
 /**
  * `daily` spaces points by date. `intraday` spaces them evenly, so that closed
- * hours take no room; it supports one series only.
+ * hours take no width; it supports one series only.
  */
 export type Resolution = 'daily' | 'intraday';
 

@@ -55,8 +55,10 @@ export function sliceToRange(series: Series, range: ChartRange): Series {
     : series.slice(findFirstIndexFrom(series, start));
 }
 
-/** Returns false when `series` is shorter than `range`, as for a recent listing. */
-export function coversRange(series: Series, range: ChartRange): boolean {
+/** False for a shorter `series`, as of a new listing, or a longer one, as of an old cache. */
+export function matchesRange(series: Series, range: ChartRange): boolean {
   const start = getRangeStart(series, range);
-  return start === undefined || series[0].t - start <= START_TOLERANCE_MS;
+  return (
+    start === undefined || Math.abs(series[0].t - start) <= START_TOLERANCE_MS
+  );
 }

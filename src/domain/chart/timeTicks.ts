@@ -69,7 +69,7 @@ export function getTimeTicks(
       ? getDailyTicks(projection.timeDomain, width)
       : getIntradayTicks(series, projection, width);
 
-  // From the right, so that a short session gives way to the full one after it.
+  // From the right, so that a short session's tick is dropped, not the next one.
   const ticks: TimeTick[] = [];
   for (const tick of candidates.reverse()) {
     const nextX = ticks[0]?.x ?? Infinity;

@@ -1,4 +1,4 @@
-import {type IsoDate, toUtcMidnight} from '../calendarDate';
+import {type IsoDate, toLocalDate, toUtcMidnight} from '../calendarDate';
 
 export interface DeviceLocale {
   /** BCP 47 tag without extensions, such as `en-IN`. */
@@ -31,18 +31,24 @@ export interface DateFormatter {
   formatTradingDay(utcMidnight: number, style?: DateStyle): string;
   /** Formats an instant in the device's time zone. */
   formatInstant(timestamp: number, style: DateStyle): string;
+  /** Formats an instant as a time, and adds its date when that is not `today`. */
+  formatRecentInstant(timestamp: number, today: IsoDate): string;
 }
 
 export function createDateFormatter(locale: DeviceLocale): DateFormatter {
   const formats = new Map<string, Intl.DateTimeFormat>();
+  const clockOptions: Intl.DateTimeFormatOptions = locale.uses24HourClock
+    ? {...TIME, hour: '2-digit', hourCycle: 'h23'}
+    : {hourCycle: 'h12'};
 
-  function getFormat(style: DateStyle, timeZone?: 'UTC'): Intl.DateTimeFormat {
-    // A format keeps the zone that it was built in; the offset tracks travel.
-    const key = `${style}:${timeZone ?? new Date(0).getTimezoneOffset()}`;
+  function formatInZone(
+    timestamp: number,
+    style: DateStyle,
+    timeZone?: 'UTC',
+  ): string {
+    // A format keeps the zone that it was built in, so a new offset needs a new one.
+    const key = `${style}:${timeZone ?? new Date(timestamp).getTimezoneOffset()}`;
     const options: Intl.DateTimeFormatOptions = DATE_STYLES[style];
-    const clockOptions: Intl.DateTimeFormatOptions = locale.uses24HourClock
-      ? {...TIME, hour: '2-digit', hourCycle: 'h23'}
-      : {hourCycle: 'h12'};
     const format =
       formats.get(key) ??
       new Intl.DateTimeFormat(locale.languageTag, {
@@ -51,16 +57,18 @@ export function createDateFormatter(locale: DeviceLocale): DateFormatter {
         timeZone,
       });
     formats.set(key, format);
-    return format;
-  }
-
-  function formatTradingDay(day: number, style: DateStyle = 'date'): string {
-    return getFormat(style, 'UTC').format(day);
+    return format.format(timestamp);
   }
 
   return {
-    formatTradingDay,
-    formatDate: (date, style) => formatTradingDay(toUtcMidnight(date), style),
-    formatInstant: (timestamp, style) => getFormat(style).format(timestamp),
+    formatDate: (date, style = 'date') =>
+      formatInZone(toUtcMidnight(date), style, 'UTC'),
+    formatTradingDay: (day, style = 'date') => formatInZone(day, style, 'UTC'),
+    formatInstant: (timestamp, style) => formatInZone(timestamp, style),
+    formatRecentInstant: (timestamp, today) =>
+      formatInZone(
+        timestamp,
+        toLocalDate(timestamp) === today ? 'time' : 'monthDayTime',
+      ),
   };
 }

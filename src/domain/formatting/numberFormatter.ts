@@ -6,6 +6,7 @@ import {
   getCurrencyDecimals,
 } from '../currency';
 import type {DecimalSeparator} from '../numberInput';
+import {roundToDecimals} from '../rounding';
 
 /** Shown in place of a figure that cannot be computed. */
 export const MISSING_VALUE = '—';
@@ -94,8 +95,8 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
     minDecimals: number,
     maxDecimals = minDecimals,
   ): string {
-    const places = style === 'percent' ? maxDecimals + 2 : maxDecimals;
-    const rounded = new Big(value).abs().round(places).toNumber();
+    const decimals = style === 'percent' ? maxDecimals + 2 : maxDecimals;
+    const rounded = roundToDecimals(Math.abs(value), decimals);
     return getFormat(style, minDecimals, maxDecimals).format(rounded);
   }
 

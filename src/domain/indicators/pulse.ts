@@ -14,7 +14,11 @@ export type Pulse =
   | {kind: 'cross'; direction: 'above' | 'below'}
   | {kind: 'range'};
 
-function isRecord(price: number, trend: Trend): boolean {
+function isRecord({price, prevClose}: Quote, trend: Trend): boolean {
+  // The previous close may be the one that the history lacks.
+  if (trend.hasMissingSession && price < prevClose) {
+    return false;
+  }
   return (
     price > (trend.highestClose ?? Infinity) ||
     (price === trend.highestClose && trend.isHighestCloseRecord)
@@ -24,7 +28,7 @@ function isRecord(price: number, trend: Trend): boolean {
 /** Selects the most notable fact. `quote` and `trend` share one currency. */
 export function getPulse(quote: Quote, trend: Trend | undefined): Pulse {
   const change = getDayChange(quote);
-  if (trend && isRecord(quote.price, trend)) {
+  if (trend && isRecord(quote, trend)) {
     return {kind: 'record'};
   }
   if (Math.abs(change) >= LARGE_MOVE_RATIO - EPSILON) {

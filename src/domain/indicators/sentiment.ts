@@ -1,4 +1,5 @@
 import {DAY_MS} from '../calendarDate';
+import {roundToDecimals} from '../rounding';
 import type {Trend} from './trend';
 
 const WEIGHTS = {momentum: 0.4, trend: 0.4, news: 0.2};
@@ -56,6 +57,6 @@ export function getSentiment(
     news: WEIGHTS.news * meanTone,
   };
   // In binary, 0.4 - 0.1 exceeds 0.3; rounding keeps the threshold exact.
-  const score = Number((terms.momentum + terms.trend + terms.news).toFixed(9));
+  const score = roundToDecimals(terms.momentum + terms.trend + terms.news, 9);
   return {label: getLabel(score), score, terms, fiveDayReturn, shortAverage};
 }

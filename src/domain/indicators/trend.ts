@@ -1,4 +1,5 @@
 import {findFirstIndexFrom, type Series} from '../series';
+import {countMissingSessions} from '../tradingSessions';
 
 const MOMENTUM_SESSIONS = 5;
 const SHORT_AVERAGE_SESSIONS = 50;
@@ -7,6 +8,8 @@ const CROSS_SESSIONS = 3;
 
 /** What the indicators need from daily history. It does not depend on the price. */
 export interface Trend {
+  /** True when a weekday between the last close and the trading day has no close. */
+  hasMissingSession: boolean;
   /** The highest close before the trading day. */
   highestClose: number | undefined;
   /** True when `highestClose` beat an earlier close, which made it a record. */
@@ -71,6 +74,7 @@ export function getTrend(closes: Series, tradingDay: number): Trend {
   }
 
   return {
+    hasMissingSession: countMissingSessions(closes, tradingDay) > 0,
     highestClose: earlierCount > 0 ? closes[highestIndex].c : undefined,
     isHighestCloseRecord: highestIndex > 0,
     streak: getStreak(closes),

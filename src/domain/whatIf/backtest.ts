@@ -5,10 +5,11 @@ import {
   getLastPoint,
   type Series,
 } from '../series';
+import {isHistoryCurrent} from '../tradingSessions';
 
 export const INDEX_BASE = 100;
 
-const MAX_HISTORY_GAP_MS = 7 * DAY_MS;
+const MAX_START_DELAY_MS = 7 * DAY_MS;
 
 /** Equal purchases of one asset, for a total amount of 1. */
 export interface Backtest {
@@ -36,12 +37,12 @@ export function validateCoverage(
   if (!last) {
     return {reason: 'noHistory'};
   }
-  if (series[0].t - startDay > MAX_HISTORY_GAP_MS) {
+  if (series[0].t - startDay > MAX_START_DELAY_MS) {
     return {reason: 'startsLate', boundaryDay: series[0].t};
   }
-  return endDay - last.t > MAX_HISTORY_GAP_MS
-    ? {reason: 'endsEarly', boundaryDay: last.t}
-    : undefined;
+  return isHistoryCurrent(series, endDay)
+    ? undefined
+    : {reason: 'endsEarly', boundaryDay: last.t};
 }
 
 /** Buys at the first close on or after each day of `schedule`, in one pass. */

@@ -19,7 +19,7 @@ export const settings = {
   appearance: 'Appearance',
   appearances: {system: 'System', light: 'Light', dark: 'Dark'},
   notifications: 'Notifications',
-  alertCount: '{{total}} set',
+  alertCount: '{{alertCount}} set',
   noAlerts: 'None',
   about: 'About',
   restore: 'Restore purchases',

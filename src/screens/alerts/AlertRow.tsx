@@ -36,13 +36,15 @@ export function AlertRow({alert, onPress}: AlertRowProps) {
       })
     : t('waiting');
   const status = isArmed ? distance : t('reached');
-  const history =
+  const crossingText =
     lastCrossing &&
     t('lastReached', {time: formatInstant(lastCrossing.ts, 'monthDayTime')});
 
   return (
     <Touchable
-      label={[target, description, status, history].filter(Boolean).join(', ')}
+      label={[target, description, status, crossingText]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint={t('form.editTitle')}
       onPress={onPress}
       style={styles.row}>
@@ -59,9 +61,9 @@ export function AlertRow({alert, onPress}: AlertRowProps) {
         <AppText variant="caption" color="secondary">
           {description}
         </AppText>
-        {history !== null && (
+        {crossingText !== null && (
           <AppText variant="caption" color="secondary">
-            {history}
+            {crossingText}
           </AppText>
         )}
       </View>

@@ -9,8 +9,8 @@ import {
   getAlertPrice,
   type PriceAlert,
   type PriceBasis,
-  roundPrice,
 } from '../../domain/alerts';
+import {roundMoney} from '../../domain/currency';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useNumberInput} from '../../hooks/useNumberInput';
 import {selectAlertMarket} from '../../store/alerts/alertSelectors';
@@ -48,7 +48,7 @@ export function useAlertForm(alert: PriceAlert | undefined): AlertForm {
   const basis = {currency, priceUnit};
   const currentPrice = getAlertPrice(basis, market);
   const typed = readNumber(priceText, 'price');
-  const targetPrice = roundPrice(typed.value ?? 0, basis);
+  const targetPrice = roundMoney(typed.value ?? 0, currency);
   // Until the user chooses a direction, it follows the typed price.
   const isBelow = targetPrice > 0 && targetPrice < (currentPrice ?? 0);
   const direction = chosenDirection ?? (isBelow ? 'below' : 'above');
@@ -78,7 +78,7 @@ export function useAlertForm(alert: PriceAlert | undefined): AlertForm {
     setDirection,
     setPriceText,
     applyOffset(ratio) {
-      const price = roundPrice((currentPrice ?? 0) * (1 + ratio), basis);
+      const price = roundMoney((currentPrice ?? 0) * (1 + ratio), currency);
       setPriceText(formatInput(price));
       setDirection(undefined);
     },

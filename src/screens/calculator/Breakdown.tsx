@@ -5,8 +5,7 @@ import {Divider} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
 import {useFormatter} from '../../context/FormatterContext';
 import type {Appraisal} from '../../domain/calculator';
-import {useAppSelector} from '../../hooks/storeHooks';
-import {selectCurrency} from '../../store/settingsSlice';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {SPACING} from '../../theme';
 
 interface BreakdownProps {
@@ -15,29 +14,29 @@ interface BreakdownProps {
 
 export function Breakdown({appraisal}: BreakdownProps) {
   const {t} = useTranslation('calculator');
-  const {formatMoney, formatQuantity} = useFormatter();
-  const currency = useAppSelector(selectCurrency);
+  const {formatQuantity} = useFormatter();
+  const formatMoney = useMoneyFormatter();
 
   return (
     <View style={styles.breakdown}>
       <DetailRow
         label={t('breakdown.meltValue')}
-        value={formatMoney(appraisal.meltValue, currency)}
+        value={formatMoney(appraisal.meltValue)}
       />
       {appraisal.lineItems.map(({name, percent, amount}) => (
         <DetailRow
           key={name}
           label={t(`breakdown.${name}`, {percent: formatQuantity(percent)})}
-          value={formatMoney(amount, currency, {sign: 'always'})}
+          value={formatMoney(amount, {sign: 'always'})}
         />
       ))}
-      <View style={styles.rule}>
+      <View style={styles.divider}>
         <Divider />
       </View>
       <DetailRow
         isTotal
         label={t('breakdown.total')}
-        value={formatMoney(appraisal.total, currency)}
+        value={formatMoney(appraisal.total)}
       />
     </View>
   );
@@ -45,5 +44,5 @@ export function Breakdown({appraisal}: BreakdownProps) {
 
 const styles = StyleSheet.create({
   breakdown: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
-  rule: {marginVertical: SPACING.xs},
+  divider: {marginVertical: SPACING.xs},
 });

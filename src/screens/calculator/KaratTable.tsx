@@ -8,29 +8,27 @@ import {CardList} from '../../components/Card';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Skeleton} from '../../components/Skeleton';
 import {Touchable} from '../../components/Touchable';
-import {useFormatter} from '../../context/FormatterContext';
 import {getMeltValue} from '../../domain/calculator';
 import {getFinenessLabel, KARATS} from '../../domain/karat';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
 import {usePriceStatus, useSpotPrice} from '../../hooks/useMarketData';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {
   pricingTermsChanged,
   selectPricingTerms,
 } from '../../store/calculatorSlice';
-import {selectCurrency} from '../../store/settingsSlice';
 import {defineStyles, MIN_TOUCH_TARGET, SPACING} from '../../theme';
 
 /** Memoized, so that typing does not render its 16 rows. */
 export const KaratTable = memo(function KaratTableView() {
   const {t} = useTranslation(['calculator', 'common']);
   const styles = useStyles();
-  const {formatMoney} = useFormatter();
   const dispatch = useAppDispatch();
   const unitType = useAppSelector(state => selectPricingTerms(state).unitType);
   const selectedKarat = useAppSelector(
     state => selectPricingTerms(state).karat,
   );
-  const currency = useAppSelector(selectCurrency);
+  const formatMoney = useMoneyFormatter();
   const spotPrice = useSpotPrice();
   const isLoading = usePriceStatus() === 'loading';
 
@@ -52,7 +50,6 @@ export const KaratTable = memo(function KaratTableView() {
           const fineness = getFinenessLabel(karat);
           const price = formatMoney(
             spotPrice && getMeltValue(1, unitType, karat, spotPrice),
-            currency,
           );
           return (
             <Touchable

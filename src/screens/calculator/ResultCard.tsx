@@ -16,8 +16,8 @@ import {
 import {getFineness, getFinenessLabel} from '../../domain/karat';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {usePriceStatus} from '../../hooks/useMarketData';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {selectPricingTerms} from '../../store/calculatorSlice';
-import {selectCurrency} from '../../store/settingsSlice';
 import {GOLD_GRADIENT, RADIUS, SPACING} from '../../theme';
 
 const CARD_HEIGHT = 118;
@@ -35,9 +35,9 @@ export function ResultCard({
 }: ResultCardProps) {
   const {t} = useTranslation(['calculator', 'common']);
   const {Gradient} = useServices().views;
-  const {formatMoney, formatQuantity} = useFormatter();
+  const {formatQuantity} = useFormatter();
   const {unitType, karat, adjustmentKind} = useAppSelector(selectPricingTerms);
-  const currency = useAppSelector(selectCurrency);
+  const formatMoney = useMoneyFormatter();
   const priceStatus = usePriceStatus();
 
   if (priceStatus === 'loading') {
@@ -59,7 +59,7 @@ export function ResultCard({
   const result =
     appraisal && mode === 'valueToWeight'
       ? formatWeight(appraisal.weight)
-      : formatMoney(appraisal?.total, currency);
+      : formatMoney(appraisal?.total);
   const description = appraisal
     ? t('fineContent', {
         weight: formatWeight(appraisal.weight * getFineness(karat)),

@@ -9,6 +9,7 @@ import {
   getWeightDecimals,
 } from '../../domain/calculator';
 import {getCurrencyDecimals} from '../../domain/currency';
+import {roundToDecimals} from '../../domain/rounding';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useSpotPrice} from '../../hooks/useMarketData';
 import {useNumberInput} from '../../hooks/useNumberInput';
@@ -37,10 +38,6 @@ export interface Calculation {
   changeText: (text: string) => void;
   finishTyping: () => void;
   changeMode: (mode: CalculatorMode) => void;
-}
-
-function roundToDecimals(value: number, decimals: number): number {
-  return Number(value.toFixed(decimals));
 }
 
 /** Holds the typed weight or value, and appraises it at the live price. */

@@ -3,19 +3,20 @@ import {StyleSheet, View} from 'react-native';
 import {AmountText, getSignColor} from '../../components/AmountText';
 import {useFormatter} from '../../context/FormatterContext';
 import {getDayChange, GOLD_SYMBOL} from '../../domain/quote';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {SPACING} from '../../theme';
-import {useDisplayQuote, usePriceFormat} from './useDisplayQuote';
+import {useDisplayQuote} from './useDisplayQuote';
 
 /** The price in the header, once the large one has scrolled away. */
 export function CompactSpot() {
   const {formatPercent} = useFormatter();
-  const formatPrice = usePriceFormat();
+  const formatMoney = useMoneyFormatter();
   const quote = useDisplayQuote(GOLD_SYMBOL);
   const change = quote && getDayChange(quote);
 
   return (
     <View style={styles.row}>
-      <AmountText maxWidthRatio={0.35}>{formatPrice(quote?.price)}</AmountText>
+      <AmountText maxWidthRatio={0.35}>{formatMoney(quote?.price)}</AmountText>
       <AmountText variant="caption" color={getSignColor(change)}>
         {formatPercent(change, {sign: 'always'})}
       </AmountText>

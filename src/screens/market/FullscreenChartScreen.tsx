@@ -7,12 +7,13 @@ import {AmountText} from '../../components/AmountText';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {GOLD_SYMBOL} from '../../domain/quote';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import type {StackScreenProps} from '../../navigation/routes';
 import {defineStyles, SPACING} from '../../theme';
 import {ChartStyleToggle, RangeChange, RangeChips} from './chartControls';
 import {PriceChart} from './PriceChart';
 import {useRotateToClose} from './rotation';
-import {useDisplayQuote, usePriceFormat} from './useDisplayQuote';
+import {useDisplayQuote} from './useDisplayQuote';
 import {usePriceChart} from './usePriceChart';
 import {useSpotChartRange} from './useSpotChartRange';
 
@@ -27,7 +28,7 @@ export function FullscreenChartScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width >= WIDE_LAYOUT_WIDTH;
-  const formatPrice = usePriceFormat();
+  const formatMoney = useMoneyFormatter();
   const quote = useDisplayQuote(GOLD_SYMBOL);
   const [range, setRange] = useSpotChartRange();
   const chart = usePriceChart(GOLD_SYMBOL, t('title'), range);
@@ -47,7 +48,7 @@ export function FullscreenChartScreen({
       <View style={styles.header}>
         <View style={styles.summary}>
           <AmountText variant="title" weight="bold" maxWidthRatio={0.4}>
-            {formatPrice(quote?.price)}
+            {formatMoney(quote?.price)}
           </AmountText>
           <View style={styles.change}>
             <RangeChange chart={chart} />

@@ -9,11 +9,12 @@ import {ListRow} from '../../components/ListRow';
 import {useFormatter} from '../../context/FormatterContext';
 import {getDayChange} from '../../domain/quote';
 import {useCandles} from '../../hooks/useMarketData';
-import {useDisplayQuote, usePriceFormat} from './useDisplayQuote';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
+import {useDisplayQuote} from './useDisplayQuote';
 import {useSpotSpread} from './useSpotSpread';
 
-/** Below this window width per unit of font scale, the name needs the room. */
-const MIN_SPARKLINE_WIDTH = 360;
+/** Below this window width per unit of font scale, the sparkline is hidden. */
+const MIN_WINDOW_WIDTH = 360;
 
 interface InstrumentRowProps {
   instrument: Instrument;
@@ -25,14 +26,14 @@ export function InstrumentRow({instrument}: InstrumentRowProps) {
   const navigation = useNavigation();
   const {width, fontScale} = useWindowDimensions();
   const {formatPercent} = useFormatter();
-  const formatPrice = usePriceFormat();
+  const formatMoney = useMoneyFormatter();
   const quote = useDisplayQuote(symbol);
   const spread = useSpotSpread(instrument);
-  const hasSparkline = width / fontScale >= MIN_SPARKLINE_WIDTH;
+  const hasSparkline = width / fontScale >= MIN_WINDOW_WIDTH;
   const candles = useCandles(hasSparkline ? symbol : undefined, '1D').data;
 
   const change = quote && getDayChange(quote);
-  const price = formatPrice(quote?.price);
+  const price = formatMoney(quote?.price);
   const percent = formatPercent(change, {sign: 'always'});
   const title = kind === 'future' ? name : symbol;
   const subtitle =

@@ -13,20 +13,21 @@ import {useFormatter} from '../../context/FormatterContext';
 import type {ChartRange} from '../../domain/chart/ranges';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useInstruments, usePriceStatus} from '../../hooks/useMarketData';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {useUpdateTime} from '../../hooks/useUpdateTime';
 import type {StackScreenProps} from '../../navigation/routes';
 import {selectCurrency, selectPriceUnit} from '../../store/settingsSlice';
 import {SPACING} from '../../theme';
 import {PriceChartSection} from './PriceChartSection';
 import {QuoteSummary} from './QuoteSummary';
-import {useDisplayQuote, usePriceFormat} from './useDisplayQuote';
+import {useDisplayQuote} from './useDisplayQuote';
 import {useSpotSpread} from './useSpotSpread';
 
 export function InstrumentScreen({route}: StackScreenProps<'Instrument'>) {
   const {symbol} = route.params;
   const {t} = useTranslation(['market', 'common']);
   const {formatPercent} = useFormatter();
-  const formatPrice = usePriceFormat();
+  const formatMoney = useMoneyFormatter();
   const currency = useAppSelector(selectCurrency);
   const priceUnit = useAppSelector(selectPriceUnit);
   const instrument = useInstruments().data?.find(
@@ -39,7 +40,7 @@ export function InstrumentScreen({route}: StackScreenProps<'Instrument'>) {
   const [range, setRange] = useState<ChartRange>('1Y');
 
   const name = instrument?.name ?? symbol;
-  const facts = [
+  const captionParts = [
     symbol,
     instrument?.kind === 'future' &&
       t('instruments.perUnit', {
@@ -53,7 +54,7 @@ export function InstrumentScreen({route}: StackScreenProps<'Instrument'>) {
       <OfflineBanner />
       <ScreenScrollView isRefreshable>
         <AppText variant="caption" color="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {captionParts.filter(Boolean).join(' · ')}
         </AppText>
         {priceStatus === 'error' ? (
           <LoadError isCompact title={t('priceUnavailable')} />
@@ -66,18 +67,18 @@ export function InstrumentScreen({route}: StackScreenProps<'Instrument'>) {
           range={range}
           onRangeChange={setRange}
         />
-        <Card style={styles.facts}>
+        <Card style={styles.details}>
           <DetailRow
             label={t('instruments.previousClose')}
-            value={formatPrice(quote?.prevClose)}
+            value={formatMoney(quote?.prevClose)}
           />
           <DetailRow
             label={t('instruments.dayLow')}
-            value={formatPrice(quote?.low)}
+            value={formatMoney(quote?.low)}
           />
           <DetailRow
             label={t('instruments.dayHigh')}
-            value={formatPrice(quote?.high)}
+            value={formatMoney(quote?.high)}
           />
           {spread !== undefined && (
             <DetailRow
@@ -97,7 +98,7 @@ export function InstrumentScreen({route}: StackScreenProps<'Instrument'>) {
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  details: {
     marginTop: SPACING.xl,
     marginBottom: SPACING.md,
     paddingVertical: SPACING.md,

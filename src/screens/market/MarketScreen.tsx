@@ -48,9 +48,9 @@ export function MarketScreen() {
   const {t} = useTranslation('market');
   const navigation = useNavigation();
   const refreshControl = useRefreshControl();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  useScrollToTop(scrollView);
+  useScrollToTop(scrollViewRef);
   useRotateToFullscreen();
 
   return (
@@ -69,7 +69,7 @@ export function MarketScreen() {
       }>
       <OfflineBanner />
       <ScrollView
-        ref={scrollView}
+        ref={scrollViewRef}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         scrollEventThrottle={50}

@@ -6,8 +6,8 @@ import {LoadError} from '../../components/LoadError';
 import {Skeleton} from '../../components/Skeleton';
 import {isIntradayRange} from '../../domain/chart/ranges';
 import {useAppSelector} from '../../hooks/storeHooks';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {selectChartStyle} from '../../store/settingsSlice';
-import {usePriceFormat} from './useDisplayQuote';
 import type {PriceChartData} from './usePriceChart';
 
 interface PriceChartProps {
@@ -18,7 +18,7 @@ interface PriceChartProps {
 export function PriceChart({chart, height}: PriceChartProps) {
   const {t} = useTranslation('market');
   const chartStyle = useAppSelector(selectChartStyle);
-  const formatPrice = usePriceFormat();
+  const formatMoney = useMoneyFormatter();
 
   if (chart.status === 'loading') {
     return <Skeleton height={height} />;
@@ -36,7 +36,7 @@ export function PriceChart({chart, height}: PriceChartProps) {
       height={height}
       resolution={isIntradayRange(chart.range) ? 'intraday' : 'daily'}
       chartStyle={chartStyle}
-      formatValue={formatPrice}
+      formatValue={formatMoney}
     />
   );
 }

@@ -8,8 +8,7 @@ import {Skeleton} from '../../components/Skeleton';
 import {useFormatter} from '../../context/FormatterContext';
 import type {Pulse} from '../../domain/indicators/pulse';
 import {GOLD_SYMBOL} from '../../domain/quote';
-import {useAppSelector} from '../../hooks/storeHooks';
-import {selectCurrency} from '../../store/settingsSlice';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {MIN_TOUCH_TARGET, SPACING} from '../../theme';
 import {SentimentBadge} from './SentimentBadge';
 import {useDisplayQuote} from './useDisplayQuote';
@@ -20,18 +19,18 @@ const WHOLE_PRICE_THRESHOLD = 1000;
 
 function usePulseText(pulse: Pulse | undefined): string | undefined {
   const {t} = useTranslation('market');
-  const {formatMoney, formatPercent} = useFormatter();
-  const currency = useAppSelector(selectCurrency);
+  const {formatPercent} = useFormatter();
+  const formatMoney = useMoneyFormatter();
   const quote = useDisplayQuote(GOLD_SYMBOL);
 
   function formatBound(price: number | undefined): string {
     const isLarge = quote !== undefined && quote.low >= WHOLE_PRICE_THRESHOLD;
-    return formatMoney(price, currency, isLarge ? {decimals: 0} : {});
+    return formatMoney(price, isLarge ? {decimals: 0} : {});
   }
 
   switch (pulse?.kind) {
     case 'record':
-      return t('pulse.record', {price: formatMoney(quote?.price, currency)});
+      return t('pulse.record', {price: formatMoney(quote?.price)});
     case 'move':
       return t(pulse.change > 0 ? 'pulse.moveUp' : 'pulse.moveDown', {
         percent: formatPercent(pulse.change, {decimals: 1, sign: 'never'}),

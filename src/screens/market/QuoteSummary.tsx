@@ -7,9 +7,9 @@ import {Skeleton} from '../../components/Skeleton';
 import {useFormatter} from '../../context/FormatterContext';
 import {getDayChange, getTradingDay, type Quote} from '../../domain/quote';
 import {useClock} from '../../hooks/useClock';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {SPACING} from '../../theme';
 import {DayRangeBar} from './DayRangeBar';
-import {usePriceFormat} from './useDisplayQuote';
 
 interface QuoteSummaryProps {
   /** In display terms. Undefined shows skeletons. */
@@ -21,7 +21,7 @@ interface QuoteSummaryProps {
 export function QuoteSummary({quote, testID}: QuoteSummaryProps) {
   const {t} = useTranslation('market');
   const {formatPercent} = useFormatter();
-  const formatPrice = usePriceFormat();
+  const formatMoney = useMoneyFormatter();
   const isCurrentSession = useClock(
     now => quote && getTradingDay(quote) >= getTradingDay({...quote, ts: now}),
   );
@@ -39,10 +39,10 @@ export function QuoteSummary({quote, testID}: QuoteSummaryProps) {
   const percent = formatPercent(getDayChange(quote), {sign: 'never'});
   return (
     <View>
-      <HeroAmount text={formatPrice(quote.price)} testID={testID} />
+      <HeroAmount text={formatMoney(quote.price)} testID={testID} />
       <ChangeLabel
         change={change}
-        text={`${formatPrice(Math.abs(change))} (${percent})`}
+        text={`${formatMoney(Math.abs(change))} (${percent})`}
         suffix={t(isCurrentSession ? 'today' : 'lastSession')}
       />
       <DayRangeBar quote={quote} />

@@ -18,8 +18,9 @@ import {
   type SentimentLabel,
 } from '../../domain/indicators/sentiment';
 import {GOLD_SYMBOL} from '../../domain/quote';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {defineStyles, MIN_TOUCH_TARGET, SPACING} from '../../theme';
-import {usePriceFormat, useUnitFactor} from './useDisplayQuote';
+import {useUnitFactor} from './useDisplayQuote';
 
 const TAG_PROPS: Record<SentimentLabel, {tone: Tone; icon: IconName}> = {
   bullish: {tone: 'gain', icon: 'trending-up'},
@@ -40,7 +41,7 @@ export function SentimentBadge({
   const {t} = useTranslation('market');
   const styles = useStyles();
   const {formatNumber, formatPercent} = useFormatter();
-  const formatPrice = usePriceFormat();
+  const formatMoney = useMoneyFormatter();
   const unitFactor = useUnitFactor(GOLD_SYMBOL);
   const [isOpen, setIsOpen] = useState(false);
   const label = t(`sentiment.${sentiment.label}`);
@@ -97,7 +98,7 @@ export function SentimentBadge({
                 sentiment.terms.trend > 0
                   ? 'sentiment.trendAbove'
                   : 'sentiment.trendBelow',
-                {price: formatPrice(sentiment.shortAverage * unitFactor)},
+                {price: formatMoney(sentiment.shortAverage * unitFactor)},
               ),
             )}
             {renderTerm(

@@ -9,7 +9,7 @@ import {useFormatter} from '../../context/FormatterContext';
 import {
   CHART_RANGES,
   type ChartRange,
-  coversRange,
+  matchesRange,
 } from '../../domain/chart/ranges';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
 import {selectChartStyle, settingsChanged} from '../../store/settingsSlice';
@@ -68,7 +68,7 @@ export function RangeChange({chart}: RangeChangeProps) {
     return <View style={styles.change} />;
   }
   const period =
-    range !== 'MAX' && coversRange(series, range)
+    range !== 'MAX' && matchesRange(series, range)
       ? t(`chart.periods.${range}`)
       : t('chart.since', {date: formatTradingDay(series[0].t, 'monthYear')});
   return (

@@ -6,7 +6,7 @@ import {useServices} from '../../context/ServicesContext';
 import type {Orientation} from '../../services/deviceServices';
 
 /**
- * Calls `onChange` when the window, not merely the device, turns. Device events
+ * Calls `onChange` when the window, not merely the device, rotates. Device events
  * can be late or stale, so they only decide which orientations are allowed.
  */
 function useWindowRotation(onChange: (orientation: Orientation) => void): void {
@@ -31,9 +31,9 @@ export function useRotateToFullscreen(): void {
 
   useEffect(
     () =>
-      orientation.onDeviceRotation(heldOrientation => {
-        deviceOrientation.current = heldOrientation;
-        if (heldOrientation === 'portrait' && navigation.isFocused()) {
+      orientation.onDeviceRotation(newOrientation => {
+        deviceOrientation.current = newOrientation;
+        if (newOrientation === 'portrait' && navigation.isFocused()) {
           orientation.setAllowedOrientation('any');
         }
       }),
@@ -42,9 +42,9 @@ export function useRotateToFullscreen(): void {
 
   useFocusEffect(
     useCallback(() => {
-      // A chart closed while the phone is sideways must not reopen at once.
-      const isUpright = deviceOrientation.current === 'portrait';
-      orientation.setAllowedOrientation(isUpright ? 'any' : 'portrait');
+      // A chart closed while the device is in landscape must not reopen at once.
+      const isPortrait = deviceOrientation.current === 'portrait';
+      orientation.setAllowedOrientation(isPortrait ? 'any' : 'portrait');
       return () => {
         const routes = navigation.getParent()?.getState().routes ?? [];
         if (!routes.some(route => route.name === 'FullscreenChart')) {
@@ -61,7 +61,7 @@ export function useRotateToFullscreen(): void {
   });
 }
 
-/** Holds the fullscreen chart in landscape, and closes it when the window turns back. */
+/** Locks the fullscreen chart to landscape, and closes it when the window rotates back. */
 export function useRotateToClose(openedBy: 'rotation' | 'button'): void {
   const navigation = useNavigation();
   const {orientation} = useServices();
@@ -70,9 +70,9 @@ export function useRotateToClose(openedBy: 'rotation' | 'button'): void {
     orientation.setAllowedOrientation(
       openedBy === 'button' ? 'landscape' : 'any',
     );
-    // Once the phone is sideways, turning it upright closes the chart as usual.
-    return orientation.onDeviceRotation(heldOrientation => {
-      if (heldOrientation === 'landscape') {
+    // Once the device is in landscape, rotating it to portrait closes the chart as usual.
+    return orientation.onDeviceRotation(newOrientation => {
+      if (newOrientation === 'landscape') {
         orientation.setAllowedOrientation('any');
       }
     });

@@ -1,12 +1,11 @@
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 
-import {useFormatter} from '../../context/FormatterContext';
 import {isGoldByWeight, type Quote, scaleQuote} from '../../domain/quote';
 import {getOuncesPerPriceUnit} from '../../domain/units';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useQuote} from '../../hooks/useMarketData';
 import {selectDisplayRate} from '../../store/marketSelectors';
-import {selectCurrency, selectPriceUnit} from '../../store/settingsSlice';
+import {selectPriceUnit} from '../../store/settingsSlice';
 
 /** Returns the factor from a price per troy ounce to the chosen price unit. */
 export function useUnitFactor(symbol: string): number {
@@ -22,15 +21,5 @@ export function useDisplayQuote(symbol: string): Quote | undefined {
   return useMemo(
     () => (quote && rate ? scaleQuote(quote, rate * unitFactor) : undefined),
     [quote, rate, unitFactor],
-  );
-}
-
-/** Returns a stable function that formats money in the display currency. */
-export function usePriceFormat(): (price: number | undefined) => string {
-  const {formatMoney} = useFormatter();
-  const currency = useAppSelector(selectCurrency);
-  return useCallback(
-    price => formatMoney(price, currency),
-    [currency, formatMoney],
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '../../domain/indicators/sentiment';
 import {getTrend} from '../../domain/indicators/trend';
 import {getTradingDay, GOLD_SYMBOL, scaleQuote} from '../../domain/quote';
+import {isHistoryCurrent} from '../../domain/tradingSessions';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useCurrentMinute} from '../../hooks/useClock';
 import {useDisplaySeries} from '../../hooks/useDisplaySeries';
@@ -21,7 +22,7 @@ export interface Indicators {
   headlineCount: number;
 }
 
-/** Returns undefined while loading. A new quote does not walk the history again. */
+/** Returns undefined while loading. A new quote does not iterate over the history. */
 export function useIndicators(): Indicators | undefined {
   const usdQuote = useQuote(GOLD_SYMBOL);
   const rate = useAppSelector(selectDisplayRate);
@@ -30,10 +31,13 @@ export function useIndicators(): Indicators | undefined {
   const now = useCurrentMinute();
 
   const tradingDay = usdQuote && getTradingDay(usdQuote);
-  // Closes at a substitute exchange rate could announce a record that never was.
+  // Closes at a substitute exchange rate could report a false record.
   const closes = history.data?.isEstimated ? undefined : history.data?.series;
   const trend = useMemo(
-    () => (closes && tradingDay ? getTrend(closes, tradingDay) : undefined),
+    () =>
+      closes && tradingDay && isHistoryCurrent(closes, tradingDay)
+        ? getTrend(closes, tradingDay)
+        : undefined,
     [closes, tradingDay],
   );
 

@@ -17,7 +17,7 @@ import {PremiumStatusCard} from './PremiumStatusCard';
 export function SettingsScreen() {
   const {t} = useTranslation(['settings', 'alerts']);
   const navigation = useNavigation();
-  const total = useAppSelector(state => selectAlerts(state).length);
+  const alertCount = useAppSelector(state => selectAlerts(state).length);
 
   return (
     <Screen kind="tab" title={t('title')}>
@@ -29,7 +29,9 @@ export function SettingsScreen() {
           <ListRow
             hasChevron
             title={t('alerts:title')}
-            value={total > 0 ? t('alertCount', {total}) : t('noAlerts')}
+            value={
+              alertCount > 0 ? t('alertCount', {alertCount}) : t('noAlerts')
+            }
             leading={<Icon name="bell-outline" />}
             onPress={() => navigation.navigate('Alerts')}
           />

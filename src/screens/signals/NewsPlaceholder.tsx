@@ -14,7 +14,7 @@ interface NewsPlaceholderProps {
   status: LoadStatus;
 }
 
-/** Stands in for the news while it loads, fails or is empty. */
+/** Replaces the news while it loads, fails or is empty. */
 export function NewsPlaceholder({status}: NewsPlaceholderProps) {
   const {t} = useTranslation('signals');
 

@@ -22,7 +22,7 @@ export function OddsCard({odds, questionLineCount, style}: OddsCardProps) {
   const {theme, question, yesProb, change24h} = odds;
   const {t} = useTranslation('signals');
   const {formatPercent, formatQuantity} = useFormatter();
-  // Whole percents would show a long shot as impossible, and a favourite as certain.
+  // Whole percents would round a probability near either limit to 0% or 100%.
   const decimals = yesProb < 0.01 || yesProb > 0.99 ? 1 : 0;
   const points = Math.round(Math.abs(change24h ?? 0) * 1000) / 10;
 

@@ -10,7 +10,7 @@ interface OddsPlaceholderProps {
   status: LoadStatus;
 }
 
-/** Stands in for the odds while they load, fail or are empty. */
+/** Replaces the odds while they load, fail or are empty. */
 export function OddsPlaceholder({status}: OddsPlaceholderProps) {
   const {t} = useTranslation('signals');
   if (status === 'loading') {

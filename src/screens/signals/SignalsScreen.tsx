@@ -20,14 +20,14 @@ import {OddsCarousel} from './OddsCarousel';
 export function SignalsScreen() {
   const {t} = useTranslation('signals');
   const {status, data: news = []} = useNews();
-  const list = useRef<FlashListRef<NewsItem>>(null);
-  useScrollToTop(list);
+  const listRef = useRef<FlashListRef<NewsItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <Screen kind="tab" title={t('title')}>
       <OfflineBanner source="signals" />
       <FlashList
-        ref={list}
+        ref={listRef}
         data={news}
         keyExtractor={item => item.id}
         renderItem={({item, index}) => (

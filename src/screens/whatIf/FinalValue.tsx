@@ -7,8 +7,7 @@ import {Skeleton} from '../../components/Skeleton';
 import {getSignTone, Tag} from '../../components/Tag';
 import {useFormatter} from '../../context/FormatterContext';
 import type {Valuation} from '../../domain/whatIf/valuation';
-import {useAppSelector} from '../../hooks/storeHooks';
-import {selectCurrency} from '../../store/settingsSlice';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {SPACING, TEXT_VARIANTS} from '../../theme';
 
 interface FinalValueProps {
@@ -20,8 +19,8 @@ interface FinalValueProps {
 
 export function FinalValue({valuation, amount, isEstimated}: FinalValueProps) {
   const {t} = useTranslation('whatIf');
-  const {formatMoney, formatPercent} = useFormatter();
-  const currency = useAppSelector(selectCurrency);
+  const {formatPercent} = useFormatter();
+  const formatMoney = useMoneyFormatter();
 
   return (
     <View style={styles.section}>
@@ -32,10 +31,7 @@ export function FinalValue({valuation, amount, isEstimated}: FinalValueProps) {
         <View style={styles.row}>
           <HeroAmount
             testID="what-if-value"
-            text={formatMoney(
-              amount && amount * valuation.growthFactor,
-              currency,
-            )}
+            text={formatMoney(amount && amount * valuation.growthFactor)}
           />
           <Tag
             testID="what-if-return"

@@ -5,8 +5,7 @@ import {AmountText, getSignColor} from '../../components/AmountText';
 import {AppText} from '../../components/AppText';
 import {Skeleton} from '../../components/Skeleton';
 import {useFormatter} from '../../context/FormatterContext';
-import {useAppSelector} from '../../hooks/storeHooks';
-import {selectCurrency} from '../../store/settingsSlice';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {RADIUS, SPACING, useColors} from '../../theme';
 import {ASSET_COLORS} from './assetColors';
 import type {AssetOutcome} from './useAssetOutcomes';
@@ -24,9 +23,9 @@ interface LegendRowProps {
 export function LegendRow({outcome, amount}: LegendRowProps) {
   const {symbol, valuation, error} = outcome;
   const {t} = useTranslation('whatIf');
-  const {formatMoney, formatPercent} = useFormatter();
+  const {formatPercent} = useFormatter();
   const colors = useColors();
-  const currency = useAppSelector(selectCurrency);
+  const formatMoney = useMoneyFormatter();
   const describeError = useErrorDescription();
   const swatchColor = colors[error ? 'border' : ASSET_COLORS[symbol]];
 
@@ -44,7 +43,7 @@ export function LegendRow({outcome, amount}: LegendRowProps) {
         {valuation && (
           <View style={styles.line}>
             <AmountText variant="label" maxWidthRatio={0.46}>
-              {formatMoney(amount && amount * valuation.growthFactor, currency)}
+              {formatMoney(amount && amount * valuation.growthFactor)}
             </AmountText>
             <AmountText
               variant="label"

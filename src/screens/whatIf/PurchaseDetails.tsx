@@ -11,7 +11,8 @@ import {getOuncesPerPriceUnit} from '../../domain/units';
 import type {PurchaseMode} from '../../domain/whatIf/schedule';
 import type {Valuation} from '../../domain/whatIf/valuation';
 import {useAppSelector} from '../../hooks/storeHooks';
-import {selectCurrency, selectPriceUnit} from '../../store/settingsSlice';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
+import {selectPriceUnit} from '../../store/settingsSlice';
 import {SPACING} from '../../theme';
 
 interface PurchaseDetailsProps {
@@ -27,9 +28,8 @@ export function PurchaseDetails({
   mode,
 }: PurchaseDetailsProps) {
   const {t} = useTranslation(['whatIf', 'common']);
-  const {formatMoney, formatPercent, formatQuantity, formatTradingDay} =
-    useFormatter();
-  const currency = useAppSelector(selectCurrency);
+  const {formatPercent, formatQuantity, formatTradingDay} = useFormatter();
+  const formatMoney = useMoneyFormatter();
   const priceUnit = useAppSelector(selectPriceUnit);
   const weightUnit = priceUnit === 'g10' ? 'g' : priceUnit;
   const weight = (amount * unitsPerAmount) / getOuncesPerPriceUnit(weightUnit);
@@ -52,7 +52,7 @@ export function PurchaseDetails({
             label={t('details.purchases')}
             value={t('details.purchaseSize', {
               purchaseCount: purchaseDays.length,
-              amount: formatMoney(amount / purchaseDays.length, currency),
+              amount: formatMoney(amount / purchaseDays.length),
             })}
           />
         )}
@@ -60,7 +60,7 @@ export function PurchaseDetails({
           label={t(isMonthly ? 'details.averagePrice' : 'details.price', {
             unit: t(`common:priceUnits.${priceUnit}.short`),
           })}
-          value={formatMoney(unitPrice, currency)}
+          value={formatMoney(unitPrice)}
         />
         <DetailRow
           label={t('details.goldBought')}
@@ -83,7 +83,7 @@ export function PurchaseDetails({
         <DetailRow
           isTotal
           label={t(gain < 0 ? 'details.loss' : 'details.gain')}
-          value={formatMoney(gain, currency, {sign: 'always'})}
+          value={formatMoney(gain, {sign: 'always'})}
           valueColor={getSignColor(gain)}
         />
       </Card>

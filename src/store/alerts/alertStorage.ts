@@ -7,6 +7,7 @@ import {
   createDocumentStore,
   type DocumentStore,
 } from '../persistence/documentStore';
+import {createSerialQueue} from '../persistence/serialQueue';
 
 type AlertsListener = (alerts: PriceAlert[]) => void;
 
@@ -18,20 +19,18 @@ const ALERTS_FORMAT = {
 
 // Module state, because the headless task shares a process with the app but has
 // no access to its store. Every transaction starts from the files.
-let queue: Promise<unknown> = Promise.resolve();
+const enqueue = createSerialQueue();
 const listeners = new Set<AlertsListener>();
 
 function runTransaction(
   files: FileService,
   operation: (document: DocumentStore<PriceAlert[]>) => Promise<PriceAlert[]>,
 ): Promise<PriceAlert[]> {
-  const result = queue.then(async () => {
+  return enqueue(async () => {
     const alerts = await operation(createDocumentStore(files, ALERTS_FORMAT));
     listeners.forEach(listener => listener(alerts));
     return alerts;
   });
-  queue = result.catch(() => undefined);
-  return result;
 }
 
 /** Calls `listener` with the stored alerts after every successful transaction. */
@@ -67,7 +66,7 @@ export function readStoredAlerts(files: FileService): Promise<PriceAlert[]> {
 
 /** Starts an empty list, and keeps the existing files under other names. */
 export async function archiveStoredAlerts(files: FileService): Promise<void> {
-  await runTransaction(files, document => document.archiveAll().then(() => []));
+  await runTransaction(files, document => document.replace([]).then(() => []));
 }
 
 export async function deleteStoredAlerts(files: FileService): Promise<void> {

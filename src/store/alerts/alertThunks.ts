@@ -42,7 +42,7 @@ export function deleteAlert(id: string): AsyncThunk {
   };
 }
 
-/** Sets an unreadable document aside. Rejects on a write error. */
+/** Archives an unreadable document. Rejects on a write error. */
 export function resetAlerts(): AsyncThunk {
   return (_dispatch, _getState, {services}) =>
     archiveStoredAlerts(services.files);

@@ -6,11 +6,8 @@ import {
   type PriceAlert,
 } from '../../domain/alerts';
 import {toLocalDate} from '../../domain/calendarDate';
-import {
-  createDateFormatter,
-  type DeviceLocale,
-} from '../../domain/formatting/dateFormatter';
-import {createNumberFormatter} from '../../domain/formatting/numberFormatter';
+import type {DeviceLocale} from '../../domain/formatting/dateFormatter';
+import {createFormatter} from '../../domain/formatting/formatter';
 import {i18n} from '../../i18n';
 import type {AppServices} from '../../services/AppServices';
 import type {PushMessage} from '../../services/PushService';
@@ -20,10 +17,8 @@ function createAlertMessage(
   {direction, targetPrice, currency, priceUnit, lastCrossing}: PriceAlert,
   locale: DeviceLocale,
 ): PushMessage {
-  const {formatMoney} = createNumberFormatter(locale.languageTag);
-  const {formatInstant} = createDateFormatter(locale);
-  const crossedAt = lastCrossing?.ts ?? Date.now();
-  const isToday = toLocalDate(crossedAt) === toLocalDate(Date.now());
+  const {formatMoney, formatRecentInstant} = createFormatter(locale);
+  const now = Date.now();
   return {
     title: i18n.t(`alerts:message.${direction}`, {
       price: formatMoney(targetPrice, currency),
@@ -31,7 +26,7 @@ function createAlertMessage(
     body: i18n.t('alerts:message.body', {
       price: formatMoney(lastCrossing?.price, currency),
       unit: i18n.t(`priceUnits.${priceUnit}.short`),
-      time: formatInstant(crossedAt, isToday ? 'time' : 'monthDayTime'),
+      time: formatRecentInstant(lastCrossing?.ts ?? now, toLocalDate(now)),
     }),
   };
 }

@@ -5,7 +5,7 @@ import {selectIsForeground} from '../marketSelectors';
 import {toastShown} from '../toastSlice';
 import type {AppThunk, RootState} from '../types';
 import {watchState} from '../watchState';
-import {selectAlertMarket} from './alertSelectors';
+import {selectSettledAlertMarket} from './alertSelectors';
 import {alertsLoaded, selectAlerts, selectAlertsStatus} from './alertsSlice';
 import {onStoredAlerts} from './alertStorage';
 import {loadAlerts, refreshPushPermission} from './alertThunks';
@@ -21,14 +21,14 @@ function selectHasAlerts(state: RootState): boolean | undefined {
 
 function checkAlerts(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
-    const market = selectAlertMarket(getState());
+    const market = selectSettledAlertMarket(getState());
     // Most quotes cross nothing, and so cause no file access.
-    const hasWork = selectAlerts(getState()).some(
+    const needsUpdate = selectAlerts(getState()).some(
       alert =>
         isAwaitingDelivery(alert) ||
         evaluateAlert(alert, market, Date.now()) !== alert,
     );
-    if (!hasWork) {
+    if (!needsUpdate) {
       return;
     }
     try {
@@ -62,7 +62,9 @@ export function watchAlerts(): AppThunk<Unsubscribe> {
     const unsubscribe = onStoredAlerts(alerts => {
       dispatch(alertsLoaded(alerts));
     });
-    dispatch(watchState(selectAlertMarket, () => dispatch(checkAlerts())));
+    dispatch(
+      watchState(selectSettledAlertMarket, () => dispatch(checkAlerts())),
+    );
     dispatch(watchState(selectIsForeground, refreshAlerts));
     dispatch(
       watchState(selectHasAlerts, () => dispatch(updateBackgroundSchedule())),

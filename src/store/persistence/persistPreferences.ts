@@ -30,11 +30,10 @@ export function persistPreferences<T>({
 
     async function saveData(changedData: T): Promise<void> {
       try {
-        if (needsArchive) {
-          await store.archiveAll();
-          needsArchive = false;
-        }
-        await store.save(changedData);
+        await (needsArchive
+          ? store.replace(changedData)
+          : store.save(changedData));
+        needsArchive = false;
       } catch {
         dispatch(toastShown({tone: 'error', message: i18n.t('saveFailed')}));
       }
