@@ -4,6 +4,7 @@ import {DAY_MS} from '../../src/domain/calendarDate';
 import {advanceTime, relaunchApp, renderApp} from '../support/renderApp';
 import {createCloses, repeatValue} from '../support/series';
 import {createTestEnvironment, NOW} from '../support/testServices';
+import {blockCandleReads} from './support';
 
 const OFFLINE_BANNER = /^Offline · updated \d\d:\d\d$/;
 
@@ -102,14 +103,7 @@ describe('without a cache', () => {
     services.deviceCurrency = 'EUR';
     await renderApp(services);
     stub.setSwitches({fault: 'error', match: '/fx'});
-    const readFile = services.files.readFile.bind(services.files);
-    jest
-      .spyOn(services.files, 'readFile')
-      .mockImplementation((directory, name) =>
-        name.startsWith('candles')
-          ? new Promise(() => {})
-          : readFile(directory, name),
-      );
+    blockCandleReads(services.files);
 
     await relaunchApp(services);
 

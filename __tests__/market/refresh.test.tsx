@@ -6,6 +6,7 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../src/domain/calendarDate';
 import {changeAppState} from '../support/appState';
 import {advanceTime, relaunchApp, renderApp} from '../support/renderApp';
 import {createTestEnvironment, NOW} from '../support/testServices';
+import {blockCandleReads} from './support';
 
 function countRequests(stub: ApiStub, path: string): number {
   return stub.requests.filter(({url}) => url.startsWith(path)).length;
@@ -203,14 +204,7 @@ describe('file cache', () => {
     const {services, stub} = createTestEnvironment();
     await renderApp(services);
     stub.setSwitches({delayMs: HOUR_MS});
-    const readFile = services.files.readFile.bind(services.files);
-    jest
-      .spyOn(services.files, 'readFile')
-      .mockImplementation((directory, name) =>
-        name.startsWith('candles')
-          ? new Promise(() => {})
-          : readFile(directory, name),
-      );
+    blockCandleReads(services.files);
 
     await relaunchApp(services);
 
