@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 
 import type {AppServices} from '../../src/services/AppServices';
 import {returnToForeground} from '../support/appState';
@@ -72,6 +73,15 @@ it('asks before it discards a typed price', async () => {
   await pressControl('button', 'Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('draws the discard dialog inside the modal of its sheet on iOS', async () => {
+  await openAlerts(createTestEnvironment().services);
+  await startAlert('2100');
+
+  await pressControl('button', 'Close');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });
 
 it('keeps the currency of an alert when it is edited', async () => {

@@ -1,6 +1,6 @@
 import {getLocales, getNumberFormatSettings} from 'react-native-localize';
 
-import {createFormatter} from '../../src/context/FormatterContext';
+import {createFormatter} from '../../src/domain/formatting/formatter';
 import {parseNumberInput} from '../../src/domain/numberInput';
 import {getDeviceLocale} from '../../src/native/deviceLocale';
 

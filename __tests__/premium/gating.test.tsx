@@ -80,6 +80,16 @@ it('locks closed positions when premium ends', async () => {
   expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
 });
 
+it('locks the open screen of a miner when premium ends', async () => {
+  const {services} = createTestEnvironment();
+  await renderApp(services);
+  await pressControl('button', /^NEM,/);
+
+  act(() => services.billing.emitPlanChange(null));
+
+  expect(screen.queryByRole('img', {name: /^Newmont chart/})).toBeNull();
+});
+
 it('keeps the input of an open holding editor when premium ends', async () => {
   const {services} = createTestEnvironment();
   await renderApp(services);

@@ -37,3 +37,12 @@ body,
   text-rendering: geometricPrecision;
   -webkit-font-smoothing: antialiased;
 }
+
+/*
+ * The browser navigator hides a covered screen with `display: none`, and a native
+ * stack keeps its layout. FlashList would measure rows as 0 high and mount them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -8,7 +8,7 @@ import {EmptyState} from './EmptyState';
 
 interface LoadErrorProps {
   /** Names what is missing, such as "Chart unavailable". */
-  title?: string;
+  title: string;
   isCompact?: boolean;
 }
 
@@ -21,9 +21,7 @@ export function LoadError({title, isCompact}: LoadErrorProps) {
   return (
     <EmptyState
       icon={isConnected ? 'cloud-alert-outline' : 'cloud-off-outline'}
-      title={
-        title ?? t(isConnected ? 'loadError.title' : 'loadError.offlineTitle')
-      }
+      title={title}
       message={t(
         isConnected ? 'loadError.message' : 'loadError.offlineMessage',
       )}

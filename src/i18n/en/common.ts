@@ -20,9 +20,7 @@ export const common = {
     updated: 'Offline · updated {{time}}',
   },
   loadError: {
-    title: 'Could not load this',
-    message: 'Our server did not answer. Try again in a moment.',
-    offlineTitle: 'You are offline',
+    message: 'We could not get this from our server. Try again in a moment.',
     offlineMessage: 'This will load as soon as you are connected again.',
   },
   direction: {up: 'Up {{amount}}', down: 'Down {{amount}}'},

@@ -73,6 +73,20 @@ export function AlertSheet({alert, onClose}: AlertSheetProps) {
     <Sheet
       title={t(alert ? 'form.editTitle' : 'add')}
       onClose={form.isDirty ? () => setIsConfirmingClose(true) : onClose}
+      dialog={
+        isConfirmingClose && (
+          <ConfirmDialog
+            isDestructive
+            icon="bell-remove-outline"
+            title={t('discard.title')}
+            message={t('discard.message')}
+            confirmLabel={t('discard.confirm')}
+            cancelLabel={t('discard.cancel')}
+            onConfirm={onClose}
+            onCancel={() => setIsConfirmingClose(false)}
+          />
+        )
+      }
       footer={
         <>
           {writeStatus === 'failed' && (
@@ -150,18 +164,6 @@ export function AlertSheet({alert, onClose}: AlertSheetProps) {
           </View>
         )}
       </View>
-      {isConfirmingClose && (
-        <ConfirmDialog
-          isDestructive
-          icon="bell-remove-outline"
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
     </Sheet>
   );
 }

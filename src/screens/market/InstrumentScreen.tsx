@@ -6,12 +6,14 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
 import {LoadError} from '../../components/LoadError';
+import {LockedCard} from '../../components/LockedCard';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useFormatter} from '../../context/FormatterContext';
 import type {ChartRange} from '../../domain/chart/ranges';
 import {useAppSelector} from '../../hooks/storeHooks';
+import {useIsPremium} from '../../hooks/useIsPremium';
 import {useInstruments, usePriceStatus} from '../../hooks/useMarketData';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {useUpdateTime} from '../../hooks/useUpdateTime';
@@ -38,11 +40,25 @@ export function InstrumentScreen({route}: StackScreenProps<'Instrument'>) {
   const spread = useSpotSpread(instrument);
   const time = useUpdateTime(quote?.ts);
   const [range, setRange] = useState<ChartRange>('1Y');
+  const isPremium = useIsPremium();
 
   const name = instrument?.name ?? symbol;
+  const kind = instrument?.kind;
+  if (!isPremium && (kind === 'future' || kind === 'miner')) {
+    return (
+      <Screen kind="detail" title={name}>
+        <ScreenScrollView>
+          <LockedCard
+            title={t(`instruments.${kind}`)}
+            message={t(`instruments.${kind}Locked`)}
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
   const captionParts = [
     symbol,
-    instrument?.kind === 'future' &&
+    kind === 'future' &&
       t('instruments.perUnit', {
         unit: t(`common:priceUnits.${priceUnit}.short`),
       }),

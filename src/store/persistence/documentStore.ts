@@ -19,10 +19,8 @@ export interface DocumentStore<T> {
   load(): Promise<LoadResult<T>>;
   /** Rejects unless the last `load` found a usable document, or none at all. */
   save(data: T): Promise<void>;
-  /** Like `archiveAll` and `save`, but archives nothing until `data` is on disk. */
+  /** Once `data` is on disk, archives every generation and commits `data`. */
   replace(data: T): Promise<void>;
-  /** Keeps every generation under another name, and starts an empty document. */
-  archiveAll(): Promise<void>;
   /** Deletes every generation, and every temporary and archived file. */
   deleteAll(): Promise<void>;
 }
@@ -191,13 +189,6 @@ export function createDocumentStore<T>(
         await verifyFile(getFileName(generation, 'tmp'), text);
         await archiveAfter(0);
         await commitGeneration(generation, text);
-        isWritable = true;
-      }),
-
-    archiveAll: () =>
-      enqueue(async () => {
-        await archiveAfter(0);
-        validGeneration = 0;
         isWritable = true;
       }),
 

@@ -40,6 +40,20 @@ export function SaleSheet({position, currency, onClose}: SaleSheetProps) {
     <Sheet
       title={t('closed.detailTitle', {date: formatDate(sale.soldAt)})}
       onClose={onClose}
+      dialog={
+        isConfirming && (
+          <WriteDialog
+            icon="trash-can-outline"
+            title={t('closed.deleteTitle')}
+            message={t('closed.deleteMessage', {quantity})}
+            confirmLabel={t('closed.deleteConfirm')}
+            write={updatePortfolio(portfolio => removeSale(portfolio, sale.id))}
+            successMessage={t('closed.deleted')}
+            onWritten={onClose}
+            onCancel={() => setIsConfirming(false)}
+          />
+        )
+      }
       footer={
         <Button
           label={t('closed.delete')}
@@ -56,18 +70,6 @@ export function SaleSheet({position, currency, onClose}: SaleSheetProps) {
         currency={currency}
         onLotPress={openHolding}
       />
-      {isConfirming && (
-        <WriteDialog
-          icon="trash-can-outline"
-          title={t('closed.deleteTitle')}
-          message={t('closed.deleteMessage', {quantity})}
-          confirmLabel={t('closed.deleteConfirm')}
-          write={updatePortfolio(portfolio => removeSale(portfolio, sale.id))}
-          successMessage={t('closed.deleted')}
-          onWritten={onClose}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -54,6 +54,14 @@ export function SaleFormSheet({
     <Sheet
       title={t('sale.title')}
       onClose={requestClose}
+      dialog={
+        isDiscarding && (
+          <DiscardDialog
+            onDiscard={onClose}
+            onCancel={() => setIsDiscarding(false)}
+          />
+        )
+      }
       footer={<SubmitButton label={t('sale.confirm')} />}>
       <View style={styles.content}>
         <SaleFields
@@ -71,12 +79,6 @@ export function SaleFormSheet({
           <Banner icon="information-outline" message={t('sale.previewHint')} />
         )}
       </View>
-      {isDiscarding && (
-        <DiscardDialog
-          onDiscard={onClose}
-          onCancel={() => setIsDiscarding(false)}
-        />
-      )}
     </Sheet>
   );
 }
