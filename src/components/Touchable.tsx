@@ -20,9 +20,9 @@ export function Touchable({label, style, ...pressableProps}: TouchableProps) {
       aria-label={label}
       {...pressableProps}
       style={({pressed}) => [
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
     />
   );

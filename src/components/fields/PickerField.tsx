@@ -33,6 +33,7 @@ export function PickerField({
         style={styles.button}>
         <AppText
           weight="medium"
+          color={isDisabled ? 'secondary' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.text}>
@@ -53,6 +54,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
+    // A locked field still shows a record, so it keeps its contrast.
+    opacity: 1,
   },
   text: {flex: 1},
 });
