@@ -24,13 +24,13 @@ def monotonic_clock(monkeypatch):
 def attempt_fetches(client, count, url=URL):
     for _ in range(count):
         with suppress(FeedError):
-            client.fetch(url, json.loads)
+            client.fetch_resource(url, json.loads)
 
 
 def test_sends_the_product_user_agent(feed_client, upstream):
     upstream.add_route(URL, {})
 
-    feed_client.fetch(URL, json.loads)
+    feed_client.fetch_resource(URL, json.loads)
 
     assert upstream.requests[0].headers["user-agent"] == "Troyline/test"
 
@@ -52,7 +52,7 @@ def test_failure_names_the_host_and_cause(feed_client, upstream, reply, message)
     upstream.add_route(URL, reply)
 
     with pytest.raises(FeedError, match=f"feed.test: .*{message}"):
-        feed_client.fetch(URL, json.loads, max_bytes=100)
+        feed_client.fetch_resource(URL, json.loads, max_bytes=100)
 
 
 def test_size_limit_applies_after_decompression(feed_client, upstream):
@@ -62,7 +62,7 @@ def test_size_limit_applies_after_decompression(feed_client, upstream):
     )
 
     with pytest.raises(FeedError, match="exceeds 1000 bytes"):
-        feed_client.fetch(URL, json.loads, max_bytes=1000)
+        feed_client.fetch_resource(URL, json.loads, max_bytes=1000)
 
 
 def test_slow_download_is_abandoned(monotonic_clock):
@@ -74,7 +74,7 @@ def test_slow_download_is_abandoned(monotonic_clock):
     transport = httpx.MockTransport(lambda _: httpx.Response(200, content=generate_chunks()))
 
     with pytest.raises(FeedError, match="download exceeds"):
-        FeedClient("Troyline/test", transport).fetch(URL, json.loads)
+        FeedClient("Troyline/test", transport).fetch_resource(URL, json.loads)
 
 
 def test_backs_off_after_three_consecutive_failures(feed_client, upstream):
@@ -136,7 +136,7 @@ def test_backoff_does_not_affect_other_hosts(feed_client, upstream):
     upstream.add_route("other.test", [1])
     attempt_fetches(feed_client, 1)
 
-    assert feed_client.fetch("https://other.test/", json.loads) == [1]
+    assert feed_client.fetch_resource("https://other.test/", json.loads) == [1]
 
 
 @pytest.mark.parametrize("status_code", [400, 404])
@@ -154,8 +154,8 @@ def test_waits_between_requests_to_one_host(upstream):
     stop_event = Mock(**{"wait.return_value": False})
     client = FeedClient("Troyline/test", upstream.transport, stop_event)
 
-    client.fetch(URL, json.loads, min_interval_seconds=1)
-    client.fetch(URL, json.loads, min_interval_seconds=1)
+    client.fetch_resource(URL, json.loads, min_interval_seconds=1)
+    client.fetch_resource(URL, json.loads, min_interval_seconds=1)
 
     assert stop_event.wait.call_args_list == [call(0), call(1)]
 
@@ -164,7 +164,7 @@ def test_follows_an_https_redirect(feed_client, upstream):
     upstream.add_route(URL, httpx.Response(301, headers={"location": "/moved"}))
     upstream.add_route("/moved", [1])
 
-    assert feed_client.fetch(URL, json.loads) == [1]
+    assert feed_client.fetch_resource(URL, json.loads) == [1]
 
 
 @pytest.mark.parametrize(
@@ -174,7 +174,7 @@ def test_refuses_an_insecure_or_endless_redirect(feed_client, upstream, location
     upstream.add_route(URL, httpx.Response(302, headers={"location": location}))
 
     with pytest.raises(FeedError, match=message):
-        feed_client.fetch(URL, json.loads)
+        feed_client.fetch_resource(URL, json.loads)
 
 
 def test_sends_nothing_once_the_worker_is_stopping(upstream):

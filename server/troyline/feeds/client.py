@@ -80,7 +80,7 @@ class FeedClient:
         self._stop_event = stop_event or threading.Event()
         self._hosts: defaultdict[bytes, HostState] = defaultdict(HostState)
 
-    def fetch(
+    def fetch_resource(
         self,
         url: str,
         parse: Callable[[bytes], Result],

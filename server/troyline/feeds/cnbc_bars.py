@@ -43,7 +43,7 @@ class CnbcBarsFeed:
     def _fetch_bars(self, instrument: Instrument, interval: str, start: datetime) -> list[Any]:
         symbol = quote(get_cnbc_symbol(instrument), safe="")
         window = f"{format_time(start)}/{format_time(get_now() + timedelta(days=1))}"
-        return self.client.fetch(
+        return self.client.fetch_resource(
             f"{self.url}/{symbol}/{interval}/{window}/adjusted/EST5EDT.json",
             parse_bars,
             min_interval_seconds=self.request_interval_seconds,

@@ -39,7 +39,7 @@ class CnbcQuoteFeed:
 
     def fetch_quotes(self, instruments: Sequence[Instrument]) -> list[FeedQuote]:
         requested = {get_cnbc_symbol(instrument): instrument for instrument in instruments}
-        return self.client.fetch(
+        return self.client.fetch_resource(
             self.url,
             lambda body: parse_quotes(body, requested),
             params={"symbols": "|".join(requested), **FIXED_PARAMETERS},

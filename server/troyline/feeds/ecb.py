@@ -28,10 +28,10 @@ class EcbFeed:
     def fetch_rates(self, last_stored_day: date | None) -> RatesByCurrency:
         """Download the full history only when the daily file would leave a gap."""
         if last_stored_day is not None:
-            rates = self.client.fetch(self.daily_url, parse_daily_xml)
+            rates = self.client.fetch_resource(self.daily_url, parse_daily_xml)
             if not has_weekday_between(last_stored_day, max(rates[CurrencyCode.EUR])):
                 return rates
-        return self.client.fetch(self.history_url, parse_history_zip)
+        return self.client.fetch_resource(self.history_url, parse_history_zip)
 
 
 def has_weekday_between(first_day: date, last_day: date) -> bool:

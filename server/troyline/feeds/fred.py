@@ -59,7 +59,7 @@ class FredFeed:
     def _fetch_series(
         self, series_id: str, start: date, parse_value: Callable[[str], float]
     ) -> DailyValues:
-        return self.client.fetch(
+        return self.client.fetch_resource(
             self.url,
             lambda body: parse_series(body, series_id, parse_value),
             params={"id": series_id, "cosd": start.isoformat()},

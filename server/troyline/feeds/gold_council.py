@@ -28,7 +28,7 @@ class GoldCouncilFeed:
         """One year per request, because longer windows are downsampled."""
         start_ms = convert_date_to_epoch_ms(date(year, 1, 1))
         end_ms = convert_date_to_epoch_ms(date(year + 1, 1, 1)) - 1
-        return self.client.fetch(
+        return self.client.fetch_resource(
             f"{self.url}/{start_ms},{end_ms}",
             lambda body: parse_year(body, year),
             min_interval_seconds=self.request_interval_seconds,

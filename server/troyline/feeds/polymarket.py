@@ -55,7 +55,9 @@ class PolymarketFeed:
         }
         markets = []
         for _ in range(MAX_PAGE_COUNT):
-            page = self.client.fetch(f"{self.url}/events/keyset", parse_page, params=params)
+            page = self.client.fetch_resource(
+                f"{self.url}/events/keyset", parse_page, params=params
+            )
             markets += page.markets
             if not page.next_cursor:
                 break
@@ -66,7 +68,7 @@ class PolymarketFeed:
         return markets
 
     def _search_markets(self, text: str) -> list[FeedMarket]:
-        return self.client.fetch(
+        return self.client.fetch_resource(
             f"{self.url}/public-search",
             parse_page,
             params={"q": text, "events_status": "active", "limit_per_type": SEARCH_RESULT_COUNT},

@@ -35,7 +35,7 @@ class PublisherFeed:
         self._config = config
 
     def fetch_articles(self) -> list[FeedArticle]:
-        return self._client.fetch(self._config.feed_url, parse_articles)
+        return self._client.fetch_resource(self._config.feed_url, parse_articles)
 
     def fetch_logo(self) -> bytes:
         """Return the largest site icon or, without one, the feed's own image."""
@@ -47,13 +47,13 @@ class PublisherFeed:
         return encode_logo(image)
 
     def _fetch_image(self, url: str) -> Image.Image:
-        return self._client.fetch(
+        return self._client.fetch_resource(
             url, parse_logo_image, max_bytes=MAX_IMAGE_BYTES, is_optional=True
         )
 
     def _fetch_feed_image_url(self) -> str:
         """The feed chooses this address, so it must be on the publisher's own domain."""
-        url = self._client.fetch(self._config.feed_url, parse_image_url)
+        url = self._client.fetch_resource(self._config.feed_url, parse_image_url)
         domain = self._config.site_host.removeprefix("www.")
         match = HTTPS_URL_PATTERN.fullmatch(url)
         if not match or not f".{match['host']}".endswith(f".{domain}"):

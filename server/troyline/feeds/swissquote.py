@@ -26,7 +26,9 @@ class SwissquoteFeed:
         return fetch_each([instrument.symbol for instrument in instruments], self._fetch_quote)
 
     def _fetch_quote(self, symbol: str) -> FeedQuote:
-        return self.client.fetch(f"{self.url}/{symbol}/USD", lambda body: parse_quote(body, symbol))
+        return self.client.fetch_resource(
+            f"{self.url}/{symbol}/USD", lambda body: parse_quote(body, symbol)
+        )
 
 
 def parse_quote(body: bytes, symbol: str) -> FeedQuote:

@@ -55,7 +55,7 @@ class YahooFeed:
         self, instrument: Instrument, parameters: dict[str, str], parse: Callable[[Chart], Result]
     ) -> Result:
         symbol = quote(YAHOO_SYMBOLS.get(instrument.symbol, instrument.symbol), safe="")
-        return self.client.fetch(
+        return self.client.fetch_resource(
             f"{self.url}/{symbol}", lambda body: parse(parse_chart(body)), params=parameters
         )
 

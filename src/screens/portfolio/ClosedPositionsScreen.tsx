@@ -8,8 +8,8 @@ import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {selectPortfolio} from '../../store/portfolio/portfolioSlice';
 import {SaleList} from './closed/SaleList';
-import {AmountsToggle} from './shared/AmountsToggle';
-import {PortfolioGate} from './shared/PortfolioGate';
+import {AmountsToggle} from './components/AmountsToggle';
+import {PortfolioGate} from './components/PortfolioGate';
 
 export function ClosedPositionsScreen() {
   const {t} = useTranslation('portfolio');

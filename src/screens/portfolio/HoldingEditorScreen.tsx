@@ -9,8 +9,8 @@ import type {HoldingPrefill, StackScreenProps} from '../../navigation/routes';
 import {selectPortfolio} from '../../store/portfolio/portfolioSlice';
 import {selectAreAmountsHidden} from '../../store/settingsSlice';
 import {HoldingForm} from './editor/HoldingForm';
-import {AmountsToggle} from './shared/AmountsToggle';
-import {PortfolioGate} from './shared/PortfolioGate';
+import {AmountsToggle} from './components/AmountsToggle';
+import {PortfolioGate} from './components/PortfolioGate';
 
 interface HoldingEditorProps {
   holdingId?: string;

@@ -10,8 +10,8 @@ import {useAppSelector} from '../../hooks/storeHooks';
 import {selectPortfolio} from '../../store/portfolio/portfolioSlice';
 import {Overview} from './overview/Overview';
 import {RecoveryBanner} from './overview/RecoveryBanner';
-import {AmountsToggle} from './shared/AmountsToggle';
-import {PortfolioGate} from './shared/PortfolioGate';
+import {AmountsToggle} from './components/AmountsToggle';
+import {PortfolioGate} from './components/PortfolioGate';
 
 export function PortfolioScreen() {
   const {t} = useTranslation('portfolio');

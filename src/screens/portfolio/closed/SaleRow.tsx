@@ -4,7 +4,7 @@ import {useFormatter} from '../../../context/FormatterContext';
 import type {CurrencyCode} from '../../../domain/currency';
 import type {ClosedPosition} from '../../../domain/portfolio/sales';
 import {getGainColor, useAmountFormatter} from '../hooks/useAmountFormatter';
-import {LotRow} from '../shared/LotRow';
+import {LotRow} from '../components/LotRow';
 
 interface SaleRowProps {
   position: ClosedPosition;

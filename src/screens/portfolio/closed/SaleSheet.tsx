@@ -12,8 +12,8 @@ import {type ClosedPosition, removeSale} from '../../../domain/portfolio/sales';
 import {updatePortfolio} from '../../../store/portfolio/portfolioThunks';
 import {SPACING} from '../../../theme';
 import {useAmountFormatter} from '../hooks/useAmountFormatter';
-import {SaleBreakdown} from '../shared/SaleBreakdown';
-import {WriteDialog} from '../shared/WriteDialog';
+import {SaleBreakdown} from '../components/SaleBreakdown';
+import {WriteDialog} from '../components/WriteDialog';
 
 interface SaleSheetProps {
   position: ClosedPosition;

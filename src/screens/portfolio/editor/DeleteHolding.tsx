@@ -8,7 +8,7 @@ import {removeHolding} from '../../../domain/portfolio/holdings';
 import type {Holding} from '../../../domain/portfolio/types';
 import {updatePortfolio} from '../../../store/portfolio/portfolioThunks';
 import {useAmountFormatter} from '../hooks/useAmountFormatter';
-import {WriteDialog} from '../shared/WriteDialog';
+import {WriteDialog} from '../components/WriteDialog';
 
 interface DeleteHoldingProps {
   holding: Holding;

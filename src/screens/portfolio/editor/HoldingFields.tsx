@@ -10,8 +10,8 @@ import {useFormatter} from '../../../context/FormatterContext';
 import {getFinenessLabel, KARATS} from '../../../domain/karat';
 import {UNIT_TYPES, UNITS} from '../../../domain/units';
 import {useAmountFormatter} from '../hooks/useAmountFormatter';
-import {CurrencyField} from '../shared/CurrencyField';
-import {NumberField} from '../shared/NumberField';
+import {CurrencyField} from '../components/CurrencyField';
+import {NumberField} from '../components/NumberField';
 import {type PriceMode, useHoldingField} from './holdingValues';
 import type {HoldingDraft} from './useHoldingReader';
 

@@ -29,7 +29,7 @@ import {
 } from '../../../store/settingsSlice';
 import {SPACING} from '../../../theme';
 import {usePortfolioWrite} from '../hooks/usePortfolioWrite';
-import {SubmitButton} from '../shared/SubmitButton';
+import {SubmitButton} from '../components/SubmitButton';
 import {DeleteHolding} from './DeleteHolding';
 import {HoldingFields} from './HoldingFields';
 import {HoldingPreview} from './HoldingPreview';

@@ -7,7 +7,7 @@ import {
 import {useEffect, useState} from 'react';
 import {useFormState} from 'react-final-form';
 
-import {DiscardDialog} from '../shared/DiscardDialog';
+import {DiscardDialog} from '../components/DiscardDialog';
 
 /** `added` leads to Portfolio; `changed` leads back to where the editor opened. */
 export type EditorOutcome = 'added' | 'changed';

@@ -10,7 +10,7 @@ import {useAppSelector} from '../../../hooks/storeHooks';
 import {useSpotPrice} from '../../../hooks/useMarketData';
 import {selectCurrency} from '../../../store/settingsSlice';
 import {getGainColor, useAmountFormatter} from '../hooks/useAmountFormatter';
-import {LotRow} from '../shared/LotRow';
+import {LotRow} from '../components/LotRow';
 
 interface HoldingRowProps {
   position: HoldingPosition;

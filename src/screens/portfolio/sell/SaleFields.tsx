@@ -15,8 +15,8 @@ import {useAppDispatch} from '../../../hooks/storeHooks';
 import {settingsChanged} from '../../../store/settingsSlice';
 import {SPACING} from '../../../theme';
 import {useAmountFormatter} from '../hooks/useAmountFormatter';
-import {CurrencyField} from '../shared/CurrencyField';
-import {NumberField} from '../shared/NumberField';
+import {CurrencyField} from '../components/CurrencyField';
+import {NumberField} from '../components/NumberField';
 import {
   type KaratChoice,
   type SaleDraft,
