@@ -1,3 +1,6 @@
+// Screen tests assert local dates. The Playwright flows cover other time zones.
+process.env.TZ = 'America/New_York';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',

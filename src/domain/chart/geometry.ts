@@ -68,7 +68,7 @@ export interface ValueTicks {
   decimals: number;
 }
 
-/** Returns at least two round values inside `domain`. */
+/** Returns round values inside `domain`, at least two and usually three or more. */
 export function getValueTicks(
   domain: [number, number],
   plotHeight: number,
@@ -77,7 +77,7 @@ export function getValueTicks(
   const count = Math.max(2, Math.floor(plotHeight / TICK_SPACING));
   const sparseValues = scale.ticks(count);
   const values =
-    sparseValues.length > 1 ? sparseValues : scale.ticks(count + 2);
+    sparseValues.length > 2 ? sparseValues : scale.ticks(count + 2);
   const stepExponent = Math.floor(Math.log10(values[1] - values[0]) + 1e-6);
   return {values, decimals: Math.max(0, -stepExponent)};
 }

@@ -13,6 +13,16 @@ const UNIT_ICONS: Record<UnitKind, IconName> = {
   coin: 'circle-multiple-outline',
 };
 
+/** Bullion, not jewelry, is weighed in these units. */
+const BULLION_WEIGHTS: UnitType[] = ['oz', 'kg', 'lb'];
+
+function getUnitIcon(unitType: UnitType): IconName {
+  const kind = BULLION_WEIGHTS.includes(unitType)
+    ? 'bar'
+    : UNITS[unitType].kind;
+  return UNIT_ICONS[kind];
+}
+
 /** Below this window width per unit of font scale, the badge is omitted. */
 const MIN_WIDTH_WITH_BADGE = 350;
 
@@ -62,7 +72,7 @@ export function LotRow({
   ...rowProps
 }: LotRowProps) {
   const {width, fontScale} = useWindowDimensions();
-  const icon = isGift ? 'gift-outline' : UNIT_ICONS[UNITS[unitType].kind];
+  const icon = isGift ? 'gift-outline' : getUnitIcon(unitType);
   const hasBadge = width / fontScale >= MIN_WIDTH_WITH_BADGE;
   const {body, caption} = TEXT_VARIANTS;
   const figuresWidth = Math.min(
