@@ -11,8 +11,17 @@ import {
   useColors,
   useScheme,
 } from '../../theme';
+import {estimateTextWidth} from '../AmountText';
 import {AppText} from '../AppText';
 import {FieldFrame, type FieldProps} from './FieldFrame';
+
+const MIN_FONT_SIZE = 11;
+
+/** Returns the font size at which all digits of `text` fit in `inputWidth`. */
+function getFittingFontSize(text: string, inputWidth: number): number {
+  const size = (inputWidth - 2 * SPACING.md) / estimateTextWidth(text);
+  return Math.min(TEXT_VARIANTS.body.fontSize, Math.max(MIN_FONT_SIZE, size));
+}
 
 interface TextFieldProps
   extends
@@ -45,6 +54,11 @@ export function TextField({
   const colors = useColors();
   const scheme = useScheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [inputWidth, setInputWidth] = useState(0);
+  const fittedStyle = isNumeric &&
+    inputWidth > 0 && {
+      fontSize: getFittingFontSize(inputProps.value, inputWidth),
+    };
 
   return (
     <FieldFrame {...{label, errorMessage, hint, isDisabled, isFocused, style}}>
@@ -64,7 +78,8 @@ export function TextField({
           setIsFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, isDisabled && styles.disabledInput]}
+        onLayout={event => setInputWidth(event.nativeEvent.layout.width)}
+        style={[styles.input, isDisabled && styles.disabledInput, fittedStyle]}
       />
       {suffix !== undefined && (
         <AppText
