@@ -1,4 +1,4 @@
-import {FakeFileService} from '../../dev/fakes/FakeFileService';
+import {FakeFileService, type FileFault} from '../../dev/fakes/FakeFileService';
 import {
   createDisk,
   encodeDocument,
@@ -89,20 +89,43 @@ describe.each([
   });
 });
 
-it('never exposes an older generation when archiving is interrupted', async () => {
-  const disk = createDisk({
-    ...TWO_GENERATIONS,
-    'notes.3.json': encodeDocument({}, 2),
-  });
+describe('an interrupted replacement', () => {
+  const files = {...TWO_GENERATIONS, 'notes.3.json': encodeDocument({}, 2)};
 
-  const runs = await injectFaultAtEveryStep(disk, 'crash', store =>
-    store.replace(['new']),
+  function injectFaults(fault: FileFault) {
+    return injectFaultAtEveryStep(createDisk(files), fault, store =>
+      store.replace(['new']),
+    );
+  }
+
+  it.each(['reject', 'truncate', 'crash'] as const)(
+    'leaves the old document or the new one after a %s',
+    async fault => {
+      for (const {disk} of await injectFaults(fault)) {
+        expect([
+          {status: 'newerVersion'},
+          {status: 'loaded', data: ['new']},
+        ]).toContainEqual((await launchStore(disk)).result);
+      }
+    },
   );
 
-  for (const run of runs) {
-    const {result} = await launchStore(run.disk);
-    expect([undefined, ['new']]).toContainEqual(result.data);
-  }
+  // Archiving never reads a file, so it cannot detect a silently truncated move.
+  it.each(['reject', 'crash'] as const)(
+    'keeps every old file through later saves after a %s',
+    async fault => {
+      for (const {disk} of await injectFaults(fault)) {
+        const {store, result} = await launchStore(disk);
+
+        await (result.data ? store.save(['a']) : store.replace(['a']));
+        await store.save(['b']);
+
+        expect([...disk.values()]).toEqual(
+          expect.arrayContaining(Object.values(files)),
+        );
+      }
+    },
+  );
 });
 
 describe('deleteAll', () => {

@@ -19,7 +19,7 @@ export interface DocumentStore<T> {
   load(): Promise<LoadResult<T>>;
   /** Rejects unless the last `load` found a usable document, or none at all. */
   save(data: T): Promise<void>;
-  /** Once `data` is on disk, archives every generation and commits `data`. */
+  /** Commits `data` whatever `load` found, and then archives the older files. */
   replace(data: T): Promise<void>;
   /** Deletes every generation, and every temporary and archived file. */
   deleteAll(): Promise<void>;
@@ -77,17 +77,16 @@ export function createDocumentStore<T>(
       .sort((left, right) => right - left);
   }
 
-  async function archiveAfter(lastKeptGeneration: number): Promise<void> {
+  /** `generations` is highest first. */
+  async function archiveGenerations(generations: number[]): Promise<void> {
     // The newest file goes last, so a failure cannot expose an older one.
-    for (const generation of (await listGenerations()).reverse()) {
-      if (generation > lastKeptGeneration) {
-        const [lastArchive = 0] = await listGenerations('archived');
-        await files.moveFile(
-          DIRECTORY,
-          getFileName(generation),
-          getFileName(lastArchive + 1, 'archived'),
-        );
-      }
+    for (const generation of [...generations].reverse()) {
+      const [lastArchive = 0] = await listGenerations('archived');
+      await files.moveFile(
+        DIRECTORY,
+        getFileName(generation),
+        getFileName(lastArchive + 1, 'archived'),
+      );
     }
   }
 
@@ -117,36 +116,39 @@ export function createDocumentStore<T>(
     }
   }
 
-  /** Keeps the current generation, the previous one and the archives. */
-  async function deleteObsoleteFiles(): Promise<void> {
-    const keptNames = [validGeneration, validGeneration - 1].map(generation =>
-      getFileName(generation),
+  /**
+   * Keeps the current and the previous generation. `replace` skips a number, so
+   * generations below a gap belong to a replaced document and are archived.
+   */
+  async function removeObsoleteFiles(): Promise<void> {
+    const generations = await listGenerations();
+    const consecutive = generations.filter(
+      (generation, index) => generation === validGeneration - index,
     );
-    for (const name of await listOwnFiles()) {
-      if (/\.\d+\.(json|tmp)$/.test(name) && !keptNames.includes(name)) {
-        await files.deleteFile(DIRECTORY, name);
-      }
+    await archiveGenerations(generations.slice(consecutive.length));
+    const obsoleteNames = [
+      // The oldest file goes first, so a failure leaves no gap.
+      ...consecutive
+        .slice(2)
+        .reverse()
+        .map(generation => getFileName(generation)),
+      ...(await listGenerations('tmp')).map(generation =>
+        getFileName(generation, 'tmp'),
+      ),
+    ];
+    for (const name of obsoleteNames) {
+      await files.deleteFile(DIRECTORY, name);
     }
   }
 
-  /** Returns the text that it wrote. */
-  async function writeTemporaryFile(
-    generation: number,
-    data: T,
-  ): Promise<string> {
-    const text = JSON.stringify({version: format.version, data});
-    await files.writeFile(DIRECTORY, getFileName(generation, 'tmp'), text);
-    return text;
-  }
-
   /** One read after the move verifies both the write and the move. */
-  async function commitGeneration(
-    generation: number,
-    text: string,
-  ): Promise<void> {
+  async function commitGeneration(generation: number, data: T): Promise<void> {
     const name = getFileName(generation);
+    const temporaryName = getFileName(generation, 'tmp');
+    const text = JSON.stringify({version: format.version, data});
+    await files.writeFile(DIRECTORY, temporaryName, text);
     try {
-      await files.moveFile(DIRECTORY, getFileName(generation, 'tmp'), name);
+      await files.moveFile(DIRECTORY, temporaryName, name);
       await verifyFile(name, text);
     } catch (error) {
       // The save is reported as failed, so the next launch must not load it.
@@ -155,7 +157,7 @@ export function createDocumentStore<T>(
     }
     validGeneration = generation;
     // The data is stored; the next save retries a failed clean-up.
-    await deleteObsoleteFiles().catch(() => undefined);
+    await removeObsoleteFiles().catch(() => undefined);
   }
 
   return {
@@ -175,20 +177,17 @@ export function createDocumentStore<T>(
         if (!isWritable) {
           throw new Error(`Document ${format.name} is not loaded.`);
         }
-        await archiveAfter(validGeneration);
-        const generation = validGeneration + 1;
-        const text = await writeTemporaryFile(generation, data);
-        await commitGeneration(generation, text);
+        const generations = await listGenerations();
+        await archiveGenerations(
+          generations.filter(generation => generation > validGeneration),
+        );
+        await commitGeneration(validGeneration + 1, data);
       }),
 
     replace: data =>
       enqueue(async () => {
         const [newestGeneration = 0] = await listGenerations();
-        const generation = newestGeneration + 1;
-        const text = await writeTemporaryFile(generation, data);
-        await verifyFile(getFileName(generation, 'tmp'), text);
-        await archiveAfter(0);
-        await commitGeneration(generation, text);
+        await commitGeneration(newestGeneration + 2, data);
         isWritable = true;
       }),
 
